@@ -1,0 +1,22 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+/** Accepted by functions that work both inside and outside a transaction. */
+export type Queryable = Database | Transaction;
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An 'error' event without a listener terminates the process. The pool emits it for idle
+  // connections; a checked-out connection emits its own, and also rejects its query.
+  pool.on('error', error => logger.warn({ err: error }, 'Idle database connection closed'));
+  pool.on('connect', client => client.on('error', () => undefined));
+  return drizzle(pool, { casing: 'snake_case' });
+}
