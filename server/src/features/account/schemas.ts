@@ -1,0 +1,32 @@
+import { z } from '@hono/zod-openapi';
+import { userRole } from '../../platform/database/schema/users.ts';
+import { Id, LocaleInput } from '../../platform/http/schemas.ts';
+
+export const Account = z
+  .object({
+    id: Id,
+    email: z.string().nullable(),
+    handle: z.string().nullable().openapi({ description: 'Null until registration' }),
+    avatarUrl: z.string().nullable(),
+    role: z.enum(userRole.enumValues),
+    locale: LocaleInput,
+    points: z.int(),
+    walletBalance: z.int(),
+    isSuspended: z.boolean(),
+  })
+  .openapi('Account');
+
+export type Account = z.infer<typeof Account>;
+
+const HandleInput = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^@?[a-z0-9_]{3,20}$/, 'must have 3 to 20 characters from a-z, 0-9 and _')
+  .transform(handle => handle.replace('@', ''));
+
+export const Registration = z
+  .object({ handle: HandleInput, acceptedTerms: z.literal(true) })
+  .openapi('Registration');
+
+export const LocaleUpdate = z.object({ locale: LocaleInput }).openapi('LocaleUpdate');

@@ -1,0 +1,63 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import { Photo, toPhoto } from '../../core/media/photo.ts';
+import { processImage } from '../../core/media/process-image.ts';
+import { readPhotoFile } from '../../core/media/read-photo-file.ts';
+import { storePhoto } from '../../core/media/store-photo.ts';
+import { guestAccess, memberAccess } from '../../platform/http/access.ts';
+import { limitBodySize } from '../../platform/http/body-limit.ts';
+import { fileBody, MULTIPART_OVERHEAD_BYTES } from '../../platform/http/file-upload.ts';
+import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit.ts';
+import { createRouter, errorResponses, jsonResponses } from '../../platform/http/router.ts';
+
+const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxRequestCount: 200, windowSeconds: 3600 };
+
+const FileParams = z.object({ fileName: z.string().regex(/^[0-9a-f]{32}\.(jpg|webp)$/) });
+
+export const mediaRoutes = createRouter();
+
+mediaRoutes.openapi(
+  createRoute({
+    ...memberAccess,
+    middleware: [
+      memberAccess.middleware,
+      limitBodySize(MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES),
+    ] as const,
+    method: 'post',
+    path: '/media',
+    summary: 'Upload a JPEG, PNG or WebP photo of at most 20 MB and 64 megapixels',
+    request: { body: fileBody },
+    responses: jsonResponses(Photo),
+  }),
+  async context => {
+    const { dependencies, viewer } = context.var;
+    await consumeRateLimit(dependencies, UPLOAD_LIMIT, viewer.id);
+    const image = await processImage(
+      Buffer.from(await context.req.valid('form').file.arrayBuffer())
+    );
+    return context.json(
+      toPhoto(dependencies, await storePhoto(dependencies, viewer.id, image)),
+      200
+    );
+  }
+);
+
+mediaRoutes.openapi(
+  createRoute({
+    ...guestAccess,
+    method: 'get',
+    path: '/media/{fileName}',
+    summary: 'Download a photo (.jpg) or its thumbnail (.webp)',
+    request: { params: FileParams },
+    responses: { 200: { description: 'The image' }, ...errorResponses },
+  }),
+  async context => {
+    const { dependencies, viewer } = context.var;
+    const { fileName } = context.req.valid('param');
+    return context.body(new Uint8Array(await readPhotoFile(dependencies, viewer, fileName)), 200, {
+      'Content-Type': fileName.endsWith('.jpg') ? 'image/jpeg' : 'image/webp',
+      // A shared cache would keep serving a photo after it is hidden or deleted.
+      'Cache-Control': 'private, max-age=86400',
+    });
+  }
+);

@@ -1,0 +1,36 @@
+import { createApp } from './app.ts';
+import { scheduledJobs } from './jobs.ts';
+import { systemClock } from './platform/clock.ts';
+import { readConfig } from './platform/config.ts';
+import { createDatabase } from './platform/database/client.ts';
+import type { Dependencies } from './platform/dependencies.ts';
+import { startHttpServer } from './platform/http/server.ts';
+import { startJobRunner } from './platform/job-runner.ts';
+import { createLogger } from './platform/logger.ts';
+import { createSmtpMailer } from './platform/mail/mailer.ts';
+import { runProgram, waitForShutdownSignal } from './platform/process.ts';
+import { createDirectoryMediaStore } from './platform/storage/directory-media-store.ts';
+
+await runProgram(async () => {
+  const config = readConfig(process.env);
+  const logger = createLogger('info');
+  const dependencies: Dependencies = {
+    database: createDatabase(config.DATABASE_URL, logger),
+    clock: systemClock,
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    mediaStore: createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    logger,
+    authSecret: config.AUTH_SECRET,
+    trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    getPublicUrl: () => config.PUBLIC_URL,
+  };
+
+  const jobRunner = await startJobRunner(scheduledJobs, dependencies);
+  const server = await startHttpServer({ fetch: createApp(dependencies).fetch, port: config.PORT });
+  logger.info({ port: server.port }, 'Server listening');
+
+  await waitForShutdownSignal();
+  await Promise.all([server.close(), jobRunner.stop()]);
+  await dependencies.database.$client.end();
+  logger.info('Server stopped');
+});

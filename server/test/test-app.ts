@@ -1,0 +1,83 @@
+import { afterAll, beforeEach } from 'vitest';
+import { truncateTables } from '../dev/databases.ts';
+import { createFakeClock } from '../dev/fake-clock.ts';
+import { createScratchEnvironment } from '../dev/local-dependencies.ts';
+import { createApp } from '../src/app.ts';
+import { signAccessToken } from '../src/platform/http/access-tokens.ts';
+import { decodeJwt } from 'jose';
+import { assertMatchesSchema } from './openapi.ts';
+
+/** A Monday, at 10:00 in Vietnam. */
+export const START_TIME = '2027-01-11T03:00:00.000Z';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const nodeBindings = { incoming: { socket: { remoteAddress: '127.0.0.1' } } };
+
+function encodeBody(body) {
+  if (body === undefined || body instanceof FormData) return { body };
+  return { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
+}
+
+/** Call once per test file. Each test starts with empty tables, at START_TIME. */
+export async function createTestApp() {
+  const environment = await createScratchEnvironment();
+  const clock = createFakeClock(START_TIME);
+  const emails = [];
+  const mailer = { send: async email => void emails.push(email) };
+  const dependencies = { ...environment.dependencies, clock, mailer };
+  const app = createApp(dependencies);
+
+  beforeEach(async () => {
+    await truncateTables(dependencies.database);
+    clock.set(START_TIME);
+    emails.length = 0;
+  });
+  afterAll(() => environment.close());
+
+  /** Sends a request as it is. A JSON success response is checked against its schema. */
+  async function sendRequest(url, init = {}) {
+    const response = await app.request(url, init, nodeBindings);
+    const isJson = response.headers.get('Content-Type')?.includes('json');
+    const body = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    if (isJson && response.ok) assertMatchesSchema(init.method ?? 'GET', url, body);
+    return { status: response.status, headers: response.headers, body };
+  }
+
+  function createClient(getHeaders) {
+    const request = async (method, url, body) => {
+      const encoded = encodeBody(body);
+      return sendRequest(url, {
+        method,
+        body: encoded.body,
+        headers: { ...encoded.headers, ...(await getHeaders()) },
+      });
+    };
+    return {
+      request,
+      get: url => request('GET', url),
+      post: (url, body) => request('POST', url, body),
+      put: (url, body) => request('PUT', url, body),
+      delete: (url, body) => request('DELETE', url, body),
+    };
+  }
+
+  /** Signs a fresh access token per request, so that a test can move the clock freely. */
+  const actAs = ({ accessToken }) =>
+    createClient(async () => ({
+      Authorization: `Bearer ${await signAccessToken(dependencies, decodeJwt(accessToken).sub)}`,
+    }));
+
+  return {
+    environment,
+    dependencies,
+    database: dependencies.database,
+    clock,
+    emails,
+    sendRequest,
+    actAs,
+    guest: createClient(() => ({})),
+  };
+}
