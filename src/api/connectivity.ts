@@ -1,0 +1,32 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+/** Tells TanStack Query when the server is reachable and when the app is in the foreground. */
+export function subscribeToConnectivity(apiUrl: string): () => void {
+  // "Online" means that our server answers. The default would probe a Google host.
+  configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: response => Promise.resolve(response.ok),
+    useNativeReachability: false,
+  });
+  const stopWatchingNetwork = addEventListener(({ isConnected, isInternetReachable }) =>
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false)
+  );
+  const appStateSubscription = AppState.addEventListener('change', state =>
+    focusManager.setFocused(state === 'active')
+  );
+
+  return () => {
+    stopWatchingNetwork();
+    appStateSubscription.remove();
+  };
+}
+
+const subscribeToOnlineState = (onChange: () => void): (() => void) =>
+  onlineManager.subscribe(onChange);
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}

@@ -1,0 +1,38 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const limits = {
+  "CodeRequest": {
+    "email": 254
+  },
+  "CodeVerification": {
+    "email": 254
+  },
+  "RefreshTokenInput": {
+    "refreshToken": 200
+  },
+  "EntryInput": {
+    "photoUrl": 500,
+    "title": 80,
+    "fullName": 80,
+    "phone": 40,
+    "note": 300
+  },
+  "ContestInput": {
+    "title": 80,
+    "rulesMd": 5000,
+    "prizes": 1000,
+    "coverUrl": 500
+  },
+  "ReasonInput": {
+    "reason": 300
+  },
+  "ResultsInput": {
+    "entryIds": 10
+  },
+  "NotificationSettings": {
+    "mutedCategories": 3
+  },
+  "DeviceToken": {
+    "pushId": 500
+  }
+};

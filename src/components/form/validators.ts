@@ -1,0 +1,32 @@
+import { isValidPhoneNumber } from 'libphonenumber-js/max';
+import { string, type StringSchema } from 'yup';
+import { i18n } from '@/i18n/i18n';
+
+// Messages are functions, so that they follow the current language.
+
+/** Counts as the server does: trimmed, in NFC, by code point. */
+export function countCharacters(text: string): number {
+  return [...text.trim().normalize('NFC')].length;
+}
+
+export function optionalText(maxLength: number): StringSchema {
+  return string().test(
+    'maxLength',
+    () => i18n.t('validation.tooLong', { count: maxLength }),
+    (text = '') => countCharacters(text) <= maxLength
+  );
+}
+
+export function requiredText(maxLength: number): StringSchema {
+  return optionalText(maxLength)
+    .trim()
+    .required(() => i18n.t('validation.required'));
+}
+
+export function requiredPhone(): StringSchema {
+  return string().test(
+    'phone',
+    () => i18n.t('validation.phone'),
+    (text = '') => isValidPhoneNumber(text, 'VN')
+  );
+}
