@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { DevelopmentApp } from './DevelopmentApp';
+
+registerRootComponent(DevelopmentApp);

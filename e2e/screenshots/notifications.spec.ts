@@ -1,0 +1,11 @@
+import { captureScreens } from './captureScreens';
+
+captureScreens(
+  'inbox',
+  { role: 'member', path: 'notifications' },
+  async ({ t, pressButton, capture }) => {
+    await capture('inbox');
+    await pressButton(t('notifications:settings.title'));
+    await capture('notification-settings');
+  }
+);

@@ -1,0 +1,45 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HeroScreen } from '@/components/layout/HeroScreen';
+import { ScreenFooter } from '@/components/layout/Screen';
+import { PaginatedList } from '@/components/states/PaginatedList';
+import { PhotoSkeleton } from '@/components/states/Skeleton';
+import { useContest, useContestEntries } from '../api/hooks';
+import { ContestOverview } from '../components/ContestOverview';
+import { EnterContestButton } from '../components/EnterContestButton';
+import { EntryTile } from '../components/EntryTile';
+
+export function ContestDetailScreen({
+  route,
+}: StaticScreenProps<{ contestId: string }>): ReactElement {
+  const { t } = useTranslation('contests');
+  const { contestId } = route.params;
+  const entries = useContestEntries(contestId);
+
+  return (
+    <HeroScreen query={useContest(contestId)} getTitle={contest => contest.title}>
+      {(contest, onScroll) => (
+        <>
+          <PaginatedList
+            query={entries}
+            header={<ContestOverview contest={contest} />}
+            columnCount={2}
+            renderItem={entry => <EntryTile entry={entry} />}
+            skeleton={<PhotoSkeleton aspectClassName="aspect-[4/3]" />}
+            empty={{
+              icon: Camera,
+              title: t('detail.noEntriesTitle'),
+              message: t('detail.noEntriesMessage'),
+            }}
+            onScroll={onScroll}
+          />
+          <ScreenFooter>
+            <EnterContestButton contest={contest} />
+          </ScreenFooter>
+        </>
+      )}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getServerTime } from '@/api/serverClock';
+import type { Schemas } from '@/api/types';
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatTimeAgo } from '@/i18n/format';
+import { getNotificationTitle, notificationTypes } from '../notificationTypes';
+
+export function NotificationRow({
+  notification,
+}: {
+  notification: Schemas['Notification'];
+}): ReactElement {
+  const { t } = useTranslation('notifications');
+  const navigation = useNavigation();
+  const { type, targetId, detail, createdAt, isRead } = notification;
+  const { icon, tone, openTarget } = notificationTypes[type];
+  const title = getNotificationTitle(notification);
+  const label = [!isRead && t('inbox.new'), title, detail].filter(Boolean).join(', ');
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => openTarget(navigation, targetId ?? '')}
+      className="flex-row gap-3 py-1"
+    >
+      <IconTile icon={icon} tone={tone} />
+      <View className="flex-1 gap-0.5">
+        <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
+        {detail !== null && <Text color="textMuted">{detail}</Text>}
+        <Text variant="caption" color="textMuted">
+          {formatTimeAgo(createdAt, getServerTime())}
+        </Text>
+      </View>
+      {!isRead && <View className="mt-2 size-2 rounded-full bg-progress" />}
+    </Touchable>
+  );
+}

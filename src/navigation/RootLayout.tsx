@@ -1,0 +1,27 @@
+import { PortalProvider } from '@gorhom/portal';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { useLocaleSync } from '@/features/account/hooks/useLocaleSync';
+import { useSessionExpiry } from '@/features/auth/hooks/useSessionExpiry';
+import { useNotificationAlerts } from '@/features/notifications/hooks/useNotificationAlerts';
+
+/** Carries the children of `App` past the static navigator, which accepts none. */
+export const OverlayContext = createContext<ReactNode>(null);
+
+/** Its own component, so that its updates do not render the navigator. */
+function BackgroundTasks(): null {
+  useSessionExpiry();
+  useLocaleSync();
+  useNotificationAlerts();
+  return null;
+}
+
+/** What needs the navigation context but belongs to no screen. */
+export function RootLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <PortalProvider>
+      {children}
+      <BackgroundTasks />
+      {useContext(OverlayContext)}
+    </PortalProvider>
+  );
+}

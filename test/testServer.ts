@@ -1,0 +1,43 @@
+import { create } from 'axios';
+import { startTestServerProcess } from './testServerProcess';
+
+/** Call once per test file. Each test starts with empty tables and the real time. */
+export function setUpTestServer() {
+  const http = create();
+  const post = async (path, body = {}) => (await http.post(path, body)).data;
+  let serverProcess;
+
+  beforeAll(async () => {
+    serverProcess = await startTestServerProcess();
+    http.defaults.baseURL = serverProcess.url;
+  });
+  beforeEach(async () => {
+    await http.delete('/test/faults');
+    await post('/test/reset');
+  });
+  afterAll(() => serverProcess?.stop());
+
+  return {
+    getUrl: () => serverProcess.url,
+    /** Calls a function from `server/dev/factories`, such as `createMember`. */
+    runFactory: (name, options) => post(`/test/factories/${name}`, options),
+    setTime: time => post('/test/clock', { time: new Date(time) }),
+    runJobs: () => post('/test/jobs'),
+    getSignInCode: async email =>
+      (await http.get('/test/sign-in-code', { params: { email } })).data.code,
+    /** `kind` is `drop-request`, `drop-response` or `server-error`. */
+    failRequests: (route, kind, count = 1) => post('/test/faults', { route, kind, count }),
+    countRequests: async route =>
+      (await http.get('/test/requests')).data.filter(logged => logged === route).length,
+    /** Calls the API directly, as `user` or as a guest. */
+    request: async (user, method, url, data) =>
+      (
+        await http.request({
+          method,
+          url,
+          data,
+          headers: user && { Authorization: `Bearer ${user.accessToken}` },
+        })
+      ).data,
+  };
+}
