@@ -31,6 +31,7 @@ export function createLocalDependencies({
     logger,
     authSecret: 'development-secret-not-for-production',
     trustedProxyCount: 0,
+    contactEmail: 'hello@deskglow.example',
     // A phone and a browser reach this machine at different addresses.
     getPublicUrl: () => new URL(tryGetContext()?.req.url ?? 'http://localhost').origin,
   };

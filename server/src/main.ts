@@ -22,6 +22,7 @@ await runProgram(async () => {
     logger,
     authSecret: config.AUTH_SECRET,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
+    contactEmail: config.MAIL_FROM,
     getPublicUrl: () => config.PUBLIC_URL,
   };
 

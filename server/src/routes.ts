@@ -7,6 +7,32 @@ import { legalRoutes } from './features/legal/routes.ts';
 import { mediaRoutes } from './features/media/routes.ts';
 import { notificationRoutes } from './features/notifications/routes.ts';
 import { staffRoutes } from './features/staff/routes.ts';
+import { setupRoutes } from './features/setups/routes.ts';
+import { profileRoutes } from './features/profiles/routes.ts';
+import { moderationRoutes } from './workflows/moderation/routes.ts';
+import { moderationStaffRoutes } from './workflows/moderation/staff-routes.ts';
+import { blockRoutes } from './workflows/blocking/routes.ts';
+import { checkInRoutes } from './features/check-ins/routes.ts';
+import { walletRoutes } from './features/wallet/routes.ts';
+import { walletStaffRoutes } from './features/wallet/staff-routes.ts';
+import { achievementRoutes } from './features/achievements/routes.ts';
+import { leaderboardRoutes } from './features/leaderboards/routes.ts';
+import { addressRoutes } from './features/addresses/routes.ts';
+import { giftRoutes } from './features/gifts/routes.ts';
+import { giftStaffRoutes } from './features/gifts/staff-routes.ts';
+import { deliveryRoutes } from './features/deliveries/routes.ts';
+import { deliveryStaffRoutes } from './features/deliveries/staff-routes.ts';
+import { monthlyPrizeRoutes } from './features/monthly-prizes/routes.ts';
+import { monthlyPrizeStaffRoutes } from './features/monthly-prizes/staff-routes.ts';
+import { giveawayRoutes } from './features/giveaways/routes.ts';
+import { giveawayStaffRoutes } from './features/giveaways/staff-routes.ts';
+import { sharePageRoutes } from './features/share-pages/routes.ts';
+import { quizRoutes } from './features/quizzes/routes.ts';
+import { quizStaffRoutes } from './features/quizzes/staff-routes.ts';
+import { feedRoutes } from './features/feed/routes.ts';
+import { feedStaffRoutes } from './features/feed/staff-routes.ts';
+import { accountDeletionRoutes } from './workflows/account-deletion/routes.ts';
+import { dataExportRoutes } from './features/data-export/routes.ts';
 import { createRouter } from './platform/http/router.ts';
 
 const featureRouters = [
@@ -19,6 +45,32 @@ const featureRouters = [
   mediaRoutes,
   notificationRoutes,
   staffRoutes,
+  setupRoutes,
+  profileRoutes,
+  moderationRoutes,
+  moderationStaffRoutes,
+  blockRoutes,
+  checkInRoutes,
+  walletRoutes,
+  walletStaffRoutes,
+  achievementRoutes,
+  leaderboardRoutes,
+  addressRoutes,
+  giftRoutes,
+  giftStaffRoutes,
+  deliveryRoutes,
+  deliveryStaffRoutes,
+  monthlyPrizeRoutes,
+  monthlyPrizeStaffRoutes,
+  giveawayRoutes,
+  giveawayStaffRoutes,
+  sharePageRoutes,
+  quizRoutes,
+  quizStaffRoutes,
+  feedRoutes,
+  feedStaffRoutes,
+  accountDeletionRoutes,
+  dataExportRoutes,
 ];
 
 export const routes = createRouter();

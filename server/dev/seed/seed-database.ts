@@ -3,9 +3,25 @@ import type { Dependencies } from '../../src/platform/dependencies.ts';
 import { truncateTables } from '../databases.ts';
 import { createFakeClock } from '../fake-clock.ts';
 import { seedContests } from './contests.ts';
+import { seedPoints } from './points.ts';
+import { seedSetups } from './setups.ts';
+import { seedGifts } from './gifts.ts';
+import { seedGiveaways } from './giveaways.ts';
+import { seedQuizzes } from './quizzes.ts';
+import { seedFeed } from './feed.ts';
+import { seedModeration } from './moderation.ts';
 import { seedMembers } from './members.ts';
 
-const featureSeeds = [seedContests];
+const featureSeeds = [
+  seedPoints,
+  seedContests,
+  seedSetups,
+  seedGifts,
+  seedGiveaways,
+  seedQuizzes,
+  seedFeed,
+  seedModeration,
+];
 
 export async function seedEmptyDatabase(realDependencies: Dependencies): Promise<void> {
   const { database } = realDependencies;

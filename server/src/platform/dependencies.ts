@@ -4,6 +4,13 @@ import type { Database } from './database/client.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { MediaStore } from './storage/media-store.ts';
 
+export interface FacebookPage {
+  /** The Graph API's origin, without a version. */
+  graphUrl: string;
+  pageId: string;
+  accessToken: string;
+}
+
 /** Everything that an entry point provides to the routes and jobs. */
 export interface Dependencies {
   database: Database;
@@ -14,4 +21,8 @@ export interface Dependencies {
   authSecret: string;
   trustedProxyCount: number;
   getPublicUrl: () => string;
+  /** Where members reach the operator. */
+  contactEmail: string;
+  /** The Page whose posts the feed imports, when one is configured. */
+  facebookPage?: FacebookPage;
 }

@@ -78,3 +78,28 @@ export async function setContentPhotos(
     .returning();
   await expireUnreferenced(transaction, removed, now);
 }
+
+/** Call this when deleting content. Its photos return 404 at once, and a job removes the files. */
+export async function removeContentPhotos(
+  transaction: Transaction,
+  contentIds: string[],
+  now: Date
+): Promise<void> {
+  const removed = await transaction
+    .delete(mediaReferences)
+    .where(inArray(mediaReferences.contentId, contentIds))
+    .returning();
+  await expireUnreferenced(transaction, removed, now);
+}
+
+/** A hidden photo returns 404 to everyone but staff. */
+export async function setContentPhotosHidden(
+  transaction: Transaction,
+  contentId: string,
+  isHidden: boolean
+): Promise<void> {
+  await transaction
+    .update(mediaReferences)
+    .set({ isHidden })
+    .where(eq(mediaReferences.contentId, contentId));
+}

@@ -8,5 +8,11 @@ export const categoryByType: Partial<Record<NotificationType, AlertCategory>> = 
   entry_approved: 'entry_reviews',
   entry_rejected: 'entry_reviews',
   contest_opened: 'new_contests',
+  giveaway_opened: 'new_giveaways',
   contest_won: 'wins',
+  giveaway_won: 'wins',
+  monthly_won: 'wins',
+  quiz_won: 'wins',
+  delivery_shipped: 'deliveries',
+  delivery_cancelled: 'deliveries',
 };

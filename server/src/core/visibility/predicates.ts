@@ -1,5 +1,7 @@
 import { type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { contests, entries } from '../../platform/database/schema/contests.ts';
+import { groupPosts } from '../../platform/database/schema/feed.ts';
+import { setups } from '../../platform/database/schema/setups.ts';
 import { blocks, users } from '../../platform/database/schema/users.ts';
 
 // Every read of members' content applies these in SQL, before pagination.
@@ -37,3 +39,9 @@ export function isEntryVisible(viewerId: ViewerId): SQL<boolean> {
 
 /** In the staff queue. Expects a join on `contests`: a cancelled contest needs no review. */
 export const isEntryAwaitingReview = sql<boolean>`(${entries.status} = 'pending' and ${contests.cancelReason} is null)`;
+
+export function isSetupVisible(viewerId: ViewerId): SQL<boolean> {
+  return sql`(${setups.hiddenAt} is null and ${isMemberVisible(viewerId)})`;
+}
+
+export const isPostVisible = sql<boolean>`${groupPosts.hiddenAt} is null`;

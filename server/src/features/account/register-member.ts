@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { awardFoundingBadge } from '../../core/badges/award-badges.ts';
 import { isConstraintViolation } from '../../platform/database/results.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import { lockActiveUser } from '../../platform/database/user-locks.ts';
@@ -33,5 +34,6 @@ export async function registerMember(
       .catch((error: unknown) => {
         throw isConstraintViolation(error, 'users_handle_unique') ? handleTakenError : error;
       });
+    await awardFoundingBadge(transaction, userId, clock.now());
   });
 }

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { userRole } from '../../platform/database/schema/users.ts';
-import { Id, LocaleInput } from '../../platform/http/schemas.ts';
+import { Id, LocaleInput, Timestamp } from '../../platform/http/schemas.ts';
 
 export const Account = z
   .object({
@@ -12,6 +12,9 @@ export const Account = z
     locale: LocaleInput,
     points: z.int(),
     walletBalance: z.int(),
+    streak: z.int(),
+    hasCheckedInToday: z.boolean(),
+    dayEndsAt: Timestamp.openapi({ description: 'The next midnight in Vietnam' }),
     isSuspended: z.boolean(),
   })
   .openapi('Account');

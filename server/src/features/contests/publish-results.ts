@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
-import { createNotification } from '../../core/notifications/create-notification.ts';
+import { awardBadges } from '../../core/badges/award-badges.ts';
+import { createPrize } from '../../core/prizes/create-prize.ts';
 import type { Transaction } from '../../platform/database/client.ts';
 import { contestResults, contests, entries } from '../../platform/database/schema/contests.ts';
 import { users } from '../../platform/database/schema/users.ts';
@@ -92,12 +93,12 @@ export function publishResults(
       entryIds
     )) {
       await transaction.insert(contestResults).values({ contestId, rank, entryId });
-      await createNotification(
+      await createPrize(
         transaction,
-        userId,
-        { type: 'contest_won', targetId: contestId, subject: contest.title, detail: prize },
+        { userId, source: 'contest', sourceId: contestId, sourceTitle: contest.title, name: prize },
         now
       );
+      await awardBadges(transaction, userId, ['podium'], now);
     }
     await transaction.update(contests).set({ resultsAt: now }).where(eq(contests.id, contestId));
     await recordStaffAction(

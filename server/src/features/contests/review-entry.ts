@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
+import { awardBadges } from '../../core/badges/award-badges.ts';
 import { createNotification } from '../../core/notifications/create-notification.ts';
 import { entries } from '../../platform/database/schema/contests.ts';
 import { lockUsers } from '../../platform/database/user-locks.ts';
@@ -38,6 +39,7 @@ export function reviewEntry(
       throw new AppError(409, 'entry_already_reviewed', `Entry ${entryId} was already reviewed.`);
 
     const now = clock.now();
+    await awardBadges(transaction, owner.id, ['contender'], now);
     const outcome = `entry_${review.status}` as const;
     await createNotification(
       transaction,

@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { setContentPhotos } from '../../core/media/photo-references.ts';
+import { recordActivity } from '../../core/missions/record-activity.ts';
 import { entries } from '../../platform/database/schema/contests.ts';
 import { lockParticipant } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
@@ -62,6 +63,13 @@ export function submitEntry(
       .insert(entries)
       .values({ id, code, contestId, userId, ...submission })
       .onConflictDoUpdate({ target: entries.id, set: submission });
+    // A resubmission earns nothing, even in a later week.
+    if (!existing)
+      await recordActivity(
+        transaction,
+        { userId, type: 'contest_entered', subjectId: contestId },
+        now
+      );
     return { id, code };
   });
 }

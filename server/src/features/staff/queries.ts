@@ -4,6 +4,9 @@ import { isEntryAwaitingReview } from '../../core/visibility/predicates.ts';
 import { getOnlyRow } from '../../platform/database/results.ts';
 import { auditLog } from '../../platform/database/schema/audit-log.ts';
 import { contests, entries } from '../../platform/database/schema/contests.ts';
+import { redemptions } from '../../platform/database/schema/gifts.ts';
+import { prizes } from '../../platform/database/schema/prizes.ts';
+import { reports } from '../../platform/database/schema/reports.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import {
@@ -42,11 +45,19 @@ export async function listAuditRecords(
 }
 
 export async function getQueueCounts({ database }: Dependencies): Promise<QueueCounts> {
-  return getOnlyRow(
-    await database
-      .select({ entryCount: count() })
+  const [pendingEntries, reportCount, redemptionCount, prizeCount] = await Promise.all([
+    database
+      .select({ count: count() })
       .from(entries)
       .innerJoin(contests, eq(contests.id, entries.contestId))
-      .where(isEntryAwaitingReview)
-  );
+      .where(isEntryAwaitingReview),
+    database.$count(reports, eq(reports.status, 'open')),
+    database.$count(redemptions, eq(redemptions.status, 'requested')),
+    database.$count(prizes, eq(prizes.status, 'requested')),
+  ]);
+  return {
+    entryCount: getOnlyRow(pendingEntries).count,
+    reportCount,
+    shippingCount: redemptionCount + prizeCount,
+  };
 }

@@ -16,6 +16,8 @@ export const AuditRecord = z
 
 export type AuditRecord = z.infer<typeof AuditRecord>;
 
-export const QueueCounts = z.object({ entryCount: z.int() }).openapi('QueueCounts');
+export const QueueCounts = z
+  .object({ entryCount: z.int(), reportCount: z.int(), shippingCount: z.int() })
+  .openapi('QueueCounts');
 
 export type QueueCounts = z.infer<typeof QueueCounts>;

@@ -10,11 +10,32 @@ export const NOTIFICATION_TYPES = [
   'contest_opened',
   'contest_cancelled',
   'contest_won',
+  'giveaway_opened',
+  'giveaway_cancelled',
+  'giveaway_won',
+  'quiz_cancelled',
+  'quiz_won',
+  'monthly_won',
+  'delivery_shipped',
+  'delivery_cancelled',
+  'wallet_adjusted',
+  'setup_hidden',
+  'setup_restored',
+  'entry_hidden',
+  'entry_restored',
+  'account_suspended',
+  'account_restored',
 ] as const;
 
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
-export const ALERT_CATEGORIES = ['entry_reviews', 'new_contests', 'wins'] as const;
+export const ALERT_CATEGORIES = [
+  'entry_reviews',
+  'new_contests',
+  'new_giveaways',
+  'wins',
+  'deliveries',
+] as const;
 
 export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 

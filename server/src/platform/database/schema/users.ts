@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   check,
+  date,
   index,
   integer,
   pgEnum,
@@ -27,6 +28,11 @@ export const users = pgTable(
     locale: text({ enum: LOCALES }).notNull(),
     points: integer().notNull().default(0),
     walletBalance: integer().notNull().default(0),
+    /** As of `lastCheckInDate`. It reads 0 once a day is missed. */
+    streak: integer().notNull().default(0),
+    lastCheckInDate: date(),
+    /** The hearts on the member's setups that are not hidden. */
+    receivedHeartCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
     /** When the member chose a handle and accepted the terms. */
     registeredAt: instant(),

@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedFeed(): Promise<void> {
+  return Promise.resolve();
+}

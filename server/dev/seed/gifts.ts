@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedGifts(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedGiveaways(): Promise<void> {
+  return Promise.resolve();
+}

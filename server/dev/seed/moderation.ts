@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedModeration(): Promise<void> {
+  return Promise.resolve();
+}

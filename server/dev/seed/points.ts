@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedPoints(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedQuizzes(): Promise<void> {
+  return Promise.resolve();
+}

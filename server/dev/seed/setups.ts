@@ -1,0 +1,4 @@
+// UNBUILT
+export function seedSetups(): Promise<void> {
+  return Promise.resolve();
+}

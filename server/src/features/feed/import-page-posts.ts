@@ -1,0 +1,4 @@
+// UNBUILT
+export function importPagePosts(): Promise<void> {
+  return Promise.resolve();
+}

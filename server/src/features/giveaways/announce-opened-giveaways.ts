@@ -1,0 +1,4 @@
+// UNBUILT
+export function announceOpenedGiveaways(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function drawDueGiveaways(): Promise<void> {
+  return Promise.resolve();
+}

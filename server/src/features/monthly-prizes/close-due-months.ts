@@ -1,0 +1,4 @@
+// UNBUILT
+export function closeDueMonths(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,4 @@
+// UNBUILT
+export function finishDueQuizzes(): Promise<void> {
+  return Promise.resolve();
+}

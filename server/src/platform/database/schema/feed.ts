@@ -1,0 +1,21 @@
+import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant, uuidPrimaryKey } from '../columns.ts';
+import { media } from './media.ts';
+
+export const groupPosts = pgTable(
+  'group_posts',
+  {
+    id: uuidPrimaryKey(),
+    externalId: text().notNull().unique(),
+    excerpt: text().notNull(),
+    imageId: text().references(() => media.id),
+    // A count is null when its source does not report it.
+    likes: integer(),
+    comments: integer(),
+    shares: integer(),
+    permalink: text().notNull(),
+    postedAt: instant().notNull(),
+    hiddenAt: instant(),
+  },
+  table => [index().on(table.postedAt, table.id)]
+);

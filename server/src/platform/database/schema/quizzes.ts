@@ -1,0 +1,62 @@
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, uuidPrimaryKey } from '../columns.ts';
+import { users } from './users.ts';
+
+export const quizzes = pgTable(
+  'quizzes',
+  {
+    id: uuidPrimaryKey(),
+    title: text().notNull(),
+    rulesMd: text().notNull(),
+    startsAt: instant().notNull(),
+    questionSeconds: integer().notNull().default(15),
+    finishedAt: instant(),
+    championId: uuid().references(() => users.id),
+    cancelReason: text(),
+  },
+  table => [index().on(table.startsAt, table.id), index().on(table.championId)]
+);
+
+export const quizQuestions = pgTable(
+  'quiz_questions',
+  {
+    id: uuidPrimaryKey(),
+    quizId: uuid()
+      .notNull()
+      .references(() => quizzes.id),
+    sortIndex: integer().notNull(),
+    text: text().notNull(),
+    options: text().array().notNull(),
+    correctOptionIndex: integer().notNull(),
+  },
+  table => [unique().on(table.quizId, table.sortIndex)]
+);
+
+export const quizPlayers = pgTable(
+  'quiz_players',
+  {
+    quizId: uuid()
+      .notNull()
+      .references(() => quizzes.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  table => [primaryKey({ columns: [table.quizId, table.userId] }), index().on(table.userId)]
+);
+
+export const quizAnswers = pgTable(
+  'quiz_answers',
+  {
+    questionId: uuid()
+      .notNull()
+      .references(() => quizQuestions.id),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    choice: integer().notNull(),
+    responseTimeMs: integer().notNull(),
+    score: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.questionId, table.userId] }), index().on(table.userId)]
+);

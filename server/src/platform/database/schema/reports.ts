@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant, uuidPrimaryKey } from '../columns.ts';
+import { users } from './users.ts';
+
+export const reportTargetType = pgEnum('report_target_type', ['setup', 'entry', 'post', 'user']);
+
+export const reportStatus = pgEnum('report_status', ['open', 'actioned', 'dismissed']);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuidPrimaryKey(),
+    /** Null once the reporter's account is deleted. */
+    reporterId: uuid().references(() => users.id),
+    targetType: reportTargetType().notNull(),
+    targetId: uuid().notNull(),
+    reason: text().notNull(),
+    status: reportStatus().notNull().default('open'),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    uniqueIndex('reports_one_open_index')
+      .on(table.reporterId, table.targetId)
+      .where(sql`${table.status} = 'open'`),
+    index().on(table.status, table.createdAt, table.id),
+    index().on(table.targetId),
+  ]
+);

@@ -1,0 +1,4 @@
+// UNBUILT
+export function purgeRetainedData(): Promise<void> {
+  return Promise.resolve();
+}
