@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import WebSocket from 'ws';
 
 // Each factory replaces a native module with the mock that its library ships.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -28,6 +29,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'en' }] }));
+
+globalThis.WebSocket = WebSocket;
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -1,9 +1,13 @@
 import './preview.css';
+import { deviceCryptoService } from '@/services/device/crypto';
 import { devicePhotoPicker } from '@/services/device/photoPicker';
 import { devicePhotoProcessor } from '@/services/device/photoProcessor';
 import type { Services } from '@/services/services';
 import { getDevelopmentApiUrl } from '../apiUrl';
 import { createFakePushService } from '../fakePushService';
+import { createFakeReminderService } from '../fakeReminderService';
+import { createFakeWidgetService } from '../fakeWidgetService';
+import { browserFileService, browserPhotoLibrary } from './browserFiles';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 
 const SESSION_KEY = 'session';
@@ -22,4 +26,9 @@ export const browserServices: Services = {
   createUploadPart: async ({ uri, name, type }) =>
     new File([await (await fetch(uri)).blob()], name, { type }),
   DateTimeInput: BrowserDateTimeInput,
+  photoLibrary: browserPhotoLibrary,
+  crypto: deviceCryptoService,
+  files: browserFileService,
+  reminders: createFakeReminderService(),
+  widget: createFakeWidgetService(),
 };

@@ -2,6 +2,9 @@ import { PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
 import { useLocaleSync } from '@/features/account/hooks/useLocaleSync';
 import { useSessionExpiry } from '@/features/auth/hooks/useSessionExpiry';
+import { CelebrationHost } from '@/features/badges/components/CelebrationHost';
+import { StreakReminderSync } from '@/features/notifications/components/StreakReminderSync';
+import { WidgetSync } from '@/features/widget/components/WidgetSync';
 import { useNotificationAlerts } from '@/features/notifications/hooks/useNotificationAlerts';
 
 /** Carries the children of `App` past the static navigator, which accepts none. */
@@ -21,6 +24,9 @@ export function RootLayout({ children }: { children: ReactNode }): ReactElement 
     <PortalProvider>
       {children}
       <BackgroundTasks />
+      <CelebrationHost />
+      <StreakReminderSync />
+      <WidgetSync />
       {useContext(OverlayContext)}
     </PortalProvider>
   );

@@ -26,6 +26,11 @@ export interface PhotoProcessor {
   convertToJpeg(uri: string, crop?: CropRectangle): Promise<string>;
 }
 
+export interface PhotoLibrary {
+  /** Downloads a JPEG into the device's library, with add-only permission. */
+  savePhoto(url: string): Promise<'saved' | 'denied'>;
+}
+
 export interface LocalFile {
   uri: string;
   name: string;

@@ -1,6 +1,10 @@
 import { createContext, useContext } from 'react';
+import type { CryptoService } from './crypto';
+import type { FileService } from './files';
+import type { ReminderService } from './reminders';
+import type { WidgetService } from './widget';
 import type { DateTimeInput } from './dateTimeInput';
-import type { CreateUploadPart, PhotoPicker, PhotoProcessor } from './photos';
+import type { CreateUploadPart, PhotoLibrary, PhotoPicker, PhotoProcessor } from './photos';
 import type { PushService } from './push';
 import type { TokenStorage } from './tokenStorage';
 
@@ -13,6 +17,11 @@ export interface Services {
   photoProcessor: PhotoProcessor;
   createUploadPart: CreateUploadPart;
   DateTimeInput: DateTimeInput;
+  photoLibrary: PhotoLibrary;
+  crypto: CryptoService;
+  files: FileService;
+  reminders: ReminderService;
+  widget: WidgetService;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,9 @@
+import { createHash, randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 import { createFakePushService } from '../../dev/fakePushService';
+import { createFakeReminderService } from '../../dev/fakeReminderService';
+import { createFakeWidgetService } from '../../dev/fakeWidgetService';
+import { createFakeFileService, createFakePhotoLibrary } from './files';
 import { createFakePhotoPicker, createFakeUploadPart, fakePhotoProcessor } from './photos';
 
 export function createFakeTokenStorage(initialValue = null) {
@@ -31,5 +35,13 @@ export function createFakeServices(apiUrl) {
     photoProcessor: fakePhotoProcessor,
     createUploadPart: createFakeUploadPart,
     DateTimeInput: FakeDateTimeInput,
+    photoLibrary: createFakePhotoLibrary(),
+    crypto: {
+      generateUuid: randomUUID,
+      computeSha256: async text => createHash('sha256').update(text).digest('hex'),
+    },
+    files: createFakeFileService(),
+    reminders: createFakeReminderService(),
+    widget: createFakeWidgetService(),
   };
 }

@@ -2,6 +2,11 @@ import type { NavigationProp } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Ticket from 'lucide-react-native/icons/ticket';
+import Truck from 'lucide-react-native/icons/truck';
+import Wallet from 'lucide-react-native/icons/wallet';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Trophy from 'lucide-react-native/icons/trophy';
 import X from 'lucide-react-native/icons/x';
@@ -19,6 +24,16 @@ type OpenTarget = (
 const openContest: OpenTarget = (navigation, contestId) =>
   navigation.navigate('ContestDetail', { contestId });
 const openEntries: OpenTarget = navigation => navigation.navigate('MyEntries');
+const openGiveaway: OpenTarget = (navigation, giveawayId) =>
+  navigation.navigate('GiveawayDetail', { giveawayId });
+const openQuizLobby: OpenTarget = navigation => navigation.navigate('QuizLobby');
+const openQuizResult: OpenTarget = (navigation, quizId) =>
+  navigation.navigate('QuizResult', { quizId });
+const openDeliveries: OpenTarget = navigation => navigation.navigate('MyDeliveries');
+const openWallet: OpenTarget = navigation => navigation.navigate('WalletHistory');
+const openSetups: OpenTarget = navigation => navigation.navigate('MySetups');
+const openAccount: OpenTarget = navigation =>
+  navigation.navigate('Tabs', { screen: 'Me' }, { pop: true });
 
 export const notificationTypes: Record<
   Notification['type'],
@@ -29,6 +44,21 @@ export const notificationTypes: Record<
   contest_opened: { icon: Megaphone, tone: 'accent', openTarget: openContest },
   contest_cancelled: { icon: Ban, tone: 'warning', openTarget: openContest },
   contest_won: { icon: Trophy, tone: 'rank', openTarget: openEntries },
+  giveaway_opened: { icon: Ticket, tone: 'accent', openTarget: openGiveaway },
+  giveaway_cancelled: { icon: Ban, tone: 'warning', openTarget: openGiveaway },
+  giveaway_won: { icon: Trophy, tone: 'rank', openTarget: openGiveaway },
+  quiz_cancelled: { icon: Ban, tone: 'warning', openTarget: openQuizLobby },
+  quiz_won: { icon: Trophy, tone: 'rank', openTarget: openQuizResult },
+  monthly_won: { icon: Trophy, tone: 'rank', openTarget: openDeliveries },
+  delivery_shipped: { icon: Truck, tone: 'success', openTarget: openDeliveries },
+  delivery_cancelled: { icon: X, tone: 'danger', openTarget: openDeliveries },
+  wallet_adjusted: { icon: Wallet, tone: 'accent', openTarget: openWallet },
+  setup_hidden: { icon: EyeOff, tone: 'danger', openTarget: openSetups },
+  setup_restored: { icon: Eye, tone: 'success', openTarget: openSetups },
+  entry_hidden: { icon: EyeOff, tone: 'danger', openTarget: openEntries },
+  entry_restored: { icon: Eye, tone: 'success', openTarget: openEntries },
+  account_suspended: { icon: Ban, tone: 'danger', openTarget: openAccount },
+  account_restored: { icon: Check, tone: 'success', openTarget: openAccount },
 };
 
 export function getNotificationTitle({ type, subject }: Notification): string {

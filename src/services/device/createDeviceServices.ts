@@ -1,4 +1,9 @@
 import type { Services } from '../services';
+import { deviceCryptoService } from './crypto';
+import { deviceFileService } from './files';
+import { devicePhotoLibrary } from './photoLibrary';
+import { deviceReminderService } from './reminders';
+import { deviceWidgetService } from './widget';
 import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 import { devicePhotoPicker } from './photoPicker';
 import { devicePhotoProcessor } from './photoProcessor';
@@ -15,5 +20,10 @@ export function createDeviceServices(apiUrl: string): Services {
     // React Native streams the file from its URI.
     createUploadPart: file => Promise.resolve(file),
     DateTimeInput: DeviceDateTimeInput,
+    photoLibrary: devicePhotoLibrary,
+    crypto: deviceCryptoService,
+    files: deviceFileService,
+    reminders: deviceReminderService,
+    widget: deviceWidgetService,
   };
 }

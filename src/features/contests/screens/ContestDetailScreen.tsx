@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { ScreenFooter } from '@/components/layout/Screen';
+import { ShareButton } from '@/components/ShareButton';
 import { PaginatedList } from '@/components/states/PaginatedList';
 import { PhotoSkeleton } from '@/components/states/Skeleton';
 import { useContest, useContestEntries } from '../api/hooks';
@@ -19,7 +20,13 @@ export function ContestDetailScreen({
   const entries = useContestEntries(contestId);
 
   return (
-    <HeroScreen query={useContest(contestId)} getTitle={contest => contest.title}>
+    <HeroScreen
+      query={useContest(contestId)}
+      getTitle={contest => contest.title}
+      renderActions={(contest, variant) => (
+        <ShareButton title={contest.title} path={`contests/${contest.id}`} variant={variant} />
+      )}
+    >
       {(contest, onScroll) => (
         <>
           <PaginatedList

@@ -15,6 +15,7 @@ import { RemotePhoto } from '@/components/RemotePhoto';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
+import { ClaimPrizeButton } from '@/features/deliveries/components/ClaimPrizeButton';
 import { EntryCode } from './EntryCode';
 
 const chipByStatus = {
@@ -72,6 +73,7 @@ export function OwnEntryCard({ entry }: { entry: Schemas['OwnEntry'] }): ReactEl
           <Text variant="bodyStrong" className="flex-1">
             {t('contests:rank', { count: entry.rank, ordinal: true })}
           </Text>
+          <ClaimPrizeButton sourceId={entry.contest.id} />
         </View>
       )}
     </Card>

@@ -11,7 +11,13 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useNotificationSettings, useSaveNotificationSettings } from '../api/hooks';
 
-const CATEGORIES: Schemas['AlertCategory'][] = ['entry_reviews', 'new_contests', 'wins'];
+const CATEGORIES: Schemas['AlertCategory'][] = [
+  'entry_reviews',
+  'new_contests',
+  'new_giveaways',
+  'wins',
+  'deliveries',
+];
 
 function AlertSwitches({ mutedCategories }: Schemas['NotificationSettings']): ReactElement {
   const { t } = useTranslation('notifications');

@@ -6,10 +6,14 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { EntryQueue } from '@/features/entries/components/EntryQueue';
+import { ShippingQueue } from '@/features/deliveries/components/ShippingQueue';
+import { ReportQueue } from '@/features/moderation/components/ReportQueue';
 import { useQueueCounts } from '../api/hooks';
 
 const queues = {
   entries: { Queue: EntryQueue, countField: 'entryCount' },
+  reports: { Queue: ReportQueue, countField: 'reportCount' },
+  shipping: { Queue: ShippingQueue, countField: 'shippingCount' },
 } as const;
 
 type QueueName = keyof typeof queues;

@@ -1,0 +1,5 @@
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+
+export const accountScreens = {
+  DeleteAccount: { screen: DeleteAccountScreen },
+};

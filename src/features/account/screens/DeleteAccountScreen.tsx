@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function DeleteAccountScreen(): null {
+  return null;
+}

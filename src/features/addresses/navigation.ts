@@ -1,0 +1,5 @@
+import { AddressBookScreen } from './screens/AddressBookScreen';
+
+export const addressScreens = {
+  AddressBook: { screen: AddressBookScreen },
+};

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function AddressBookScreen(): null {
+  return null;
+}

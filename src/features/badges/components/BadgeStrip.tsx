@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function BadgeStrip(_props: { userId: string }): null {
+  return null;
+}

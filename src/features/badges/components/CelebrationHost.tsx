@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function CelebrationHost(): null {
+  return null;
+}

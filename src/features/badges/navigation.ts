@@ -1,0 +1,5 @@
+import { BadgesScreen } from './screens/BadgesScreen';
+
+export const badgeScreens = {
+  Badges: { screen: BadgesScreen },
+};

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function ClaimPrizeButton(_props: { sourceId: string }): null {
+  return null;
+}

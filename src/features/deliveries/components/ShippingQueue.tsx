@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function ShippingQueue(): null {
+  return null;
+}

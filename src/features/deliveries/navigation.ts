@@ -1,0 +1,5 @@
+import { MyDeliveriesScreen } from './screens/MyDeliveriesScreen';
+
+export const deliveryScreens = {
+  MyDeliveries: { screen: MyDeliveriesScreen },
+};

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function MyDeliveriesScreen(): null {
+  return null;
+}

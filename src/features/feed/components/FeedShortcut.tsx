@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function FeedShortcut(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function FeedScreen(): null {
+  return null;
+}

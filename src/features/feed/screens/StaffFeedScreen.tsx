@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StaffFeedScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StaffGiftsScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function GiveawayShortcut(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function GiveawaysScreen(): null {
+  return null;
+}

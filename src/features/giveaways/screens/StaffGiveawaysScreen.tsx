@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StaffGiveawaysScreen(): null {
+  return null;
+}

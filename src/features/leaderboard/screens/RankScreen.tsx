@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function RankScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function ReportQueue(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { BlockedMembersScreen } from './screens/BlockedMembersScreen';
+
+export const moderationScreens = {
+  BlockedMembers: { screen: BlockedMembersScreen },
+};

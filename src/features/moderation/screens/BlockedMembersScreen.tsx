@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function BlockedMembersScreen(): null {
+  return null;
+}

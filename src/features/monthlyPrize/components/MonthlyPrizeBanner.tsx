@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function MonthlyPrizeBanner(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { StaffMonthlyPrizeScreen } from './screens/StaffMonthlyPrizeScreen';
+
+export const monthlyPrizeScreens = {
+  StaffMonthlyPrize: { screen: StaffMonthlyPrizeScreen },
+};

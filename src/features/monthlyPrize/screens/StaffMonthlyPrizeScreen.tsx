@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StaffMonthlyPrizeScreen(): null {
+  return null;
+}

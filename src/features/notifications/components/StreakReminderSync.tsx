@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StreakReminderSync(): null {
+  return null;
+}

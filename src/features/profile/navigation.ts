@@ -1,0 +1,5 @@
+import { ProfileScreen } from './screens/ProfileScreen';
+
+export const profileScreens = {
+  Profile: { screen: ProfileScreen },
+};

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function QuizShortcut(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function QuizLobbyScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+// UNBUILT
+import type { StaticScreenProps } from '@react-navigation/native';
+
+export function QuizResultScreen(_props: StaticScreenProps<{ quizId: string }>): null {
+  return null;
+}

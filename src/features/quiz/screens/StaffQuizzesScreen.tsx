@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function StaffQuizzesScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { RankTitlesScreen } from './screens/RankTitlesScreen';
+
+export const rankScreens = {
+  RankTitles: { screen: RankTitlesScreen },
+};

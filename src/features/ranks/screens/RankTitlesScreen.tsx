@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function RankTitlesScreen(): null {
+  return null;
+}

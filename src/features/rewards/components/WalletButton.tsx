@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function WalletButton(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function MissionsScreen(): null {
+  return null;
+}

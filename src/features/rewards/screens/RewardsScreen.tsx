@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function RewardsScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function WalletAdjustmentScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function WalletHistoryScreen(): null {
+  return null;
+}

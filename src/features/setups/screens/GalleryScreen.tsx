@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function GalleryScreen(): null {
+  return null;
+}

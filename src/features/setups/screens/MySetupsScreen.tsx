@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function MySetupsScreen(): null {
+  return null;
+}

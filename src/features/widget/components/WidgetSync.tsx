@@ -1,0 +1,5 @@
+// UNBUILT
+
+export function WidgetSync(): null {
+  return null;
+}

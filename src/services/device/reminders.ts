@@ -1,0 +1,52 @@
+import * as Notifications from 'expo-notifications';
+import type { ReminderService } from '../reminders';
+
+const CHANNEL_ID = 'default';
+
+// Without a handler, a reminder that is due while the app is open is not shown.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+});
+
+function getPath(response: Notifications.NotificationResponse | null): string | null {
+  const path = response?.notification.request.content.data?.path;
+  return typeof path === 'string' ? path : null;
+}
+
+export const deviceReminderService: ReminderService = {
+  async requestPermission() {
+    // Android 13 shows the permission prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: 'Deskglow',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+  async schedule({ id, title, body, time, path }) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { path } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: time,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+  cancel: Notifications.cancelScheduledNotificationAsync,
+  cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+  getLaunchPath: () => getPath(Notifications.getLastNotificationResponse()),
+  onOpen(handler) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(response => {
+      const path = getPath(response);
+      if (path) handler(path);
+    });
+    return () => subscription.remove();
+  },
+};
