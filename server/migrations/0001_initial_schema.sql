@@ -118,6 +118,7 @@ CREATE TABLE "group_posts" (
 CREATE TABLE "gifts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"image_id" text NOT NULL,
 	"cost" integer NOT NULL,
 	"stock" integer NOT NULL,
@@ -232,6 +233,17 @@ CREATE TABLE "user_badges" (
 	"earned_at" timestamp (3) with time zone NOT NULL,
 	"celebrated_at" timestamp (3) with time zone,
 	CONSTRAINT "user_badges_user_id_badge_key_pk" PRIMARY KEY("user_id","badge_key")
+);
+--> statement-breakpoint
+CREATE TABLE "monthly_prizes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"month" text NOT NULL,
+	"sponsor" text NOT NULL,
+	"name" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "monthly_prizes_month_unique" UNIQUE("month"),
+	CONSTRAINT "monthly_prizes_quantity_positive" CHECK ("monthly_prizes"."quantity" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "prizes" (
@@ -417,6 +429,7 @@ ALTER TABLE "setups" ADD CONSTRAINT "setups_cover_id_media_id_fk" FOREIGN KEY ("
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "addresses_phone_index" ON "addresses" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default_index" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -426,8 +439,10 @@ CREATE INDEX "entries_photo_id_index" ON "entries" USING btree ("photo_id");--> 
 CREATE INDEX "entries_public_index" ON "entries" USING btree ("contest_id","submitted_at","id") WHERE "entries"."status" = 'approved' and "entries"."hidden_at" is null;--> statement-breakpoint
 CREATE INDEX "entries_pending_index" ON "entries" USING btree ("submitted_at","id") WHERE "entries"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "group_posts_posted_at_id_index" ON "group_posts" USING btree ("posted_at","id");--> statement-breakpoint
+CREATE INDEX "gifts_cost_id_index" ON "gifts" USING btree ("cost","id");--> statement-breakpoint
 CREATE INDEX "redemptions_user_id_created_at_index" ON "redemptions" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "redemptions_status_created_at_index" ON "redemptions" USING btree ("status","created_at");--> statement-breakpoint
+CREATE INDEX "redemptions_phone_index" ON "redemptions" USING btree (("address" ->> 'phone'));--> statement-breakpoint
 CREATE INDEX "giveaways_ends_at_id_index" ON "giveaways" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at");--> statement-breakpoint
@@ -436,6 +451,7 @@ CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("u
 CREATE INDEX "notifications_email_pending_index" ON "notifications" USING btree ("id") WHERE "notifications"."is_email_pending";--> statement-breakpoint
 CREATE INDEX "ledger_entries_user_id_id_index" ON "ledger_entries" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "prizes_status_claimed_at_index" ON "prizes" USING btree ("status","claimed_at");--> statement-breakpoint
+CREATE INDEX "prizes_phone_index" ON "prizes" USING btree (("address" ->> 'phone'));--> statement-breakpoint
 CREATE INDEX "quiz_answers_user_id_index" ON "quiz_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quiz_players_user_id_index" ON "quiz_players" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quizzes_starts_at_id_index" ON "quizzes" USING btree ("starts_at","id");--> statement-breakpoint

@@ -22,6 +22,7 @@ export const addresses = pgTable(
   },
   table => [
     index().on(table.userId),
+    index().on(table.phone),
     uniqueIndex('addresses_one_default_index')
       .on(table.userId)
       .where(sql`${table.isDefault}`),

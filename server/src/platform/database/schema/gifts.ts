@@ -20,6 +20,7 @@ export const gifts = pgTable(
   {
     id: uuidPrimaryKey(),
     name: text().notNull(),
+    description: text().notNull().default(''),
     imageId: text()
       .notNull()
       .references(() => media.id),
@@ -28,6 +29,7 @@ export const gifts = pgTable(
     isActive: boolean().notNull(),
   },
   table => [
+    index().on(table.cost, table.id),
     check('gifts_cost_positive', sql`${table.cost} > 0`),
     check('gifts_stock_not_negative', sql`${table.stock} >= 0`),
   ]
@@ -54,5 +56,9 @@ export const redemptions = pgTable(
     cancelReason: text(),
     createdAt: instant().notNull(),
   },
-  table => [index().on(table.userId, table.createdAt), index().on(table.status, table.createdAt)]
+  table => [
+    index().on(table.userId, table.createdAt),
+    index().on(table.status, table.createdAt),
+    index('redemptions_phone_index').on(sql`(${table.address} ->> 'phone')`),
+  ]
 );

@@ -1,4 +1,15 @@
-import { index, jsonb, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, uuidPrimaryKey } from '../columns.ts';
 import type { AddressCopy } from './addresses.ts';
 import { users } from './users.ts';
@@ -36,5 +47,21 @@ export const prizes = pgTable(
   table => [
     unique('prizes_awarded_once').on(table.userId, table.sourceId),
     index().on(table.status, table.claimedAt),
+    index('prizes_phone_index').on(sql`(${table.address} ->> 'phone')`),
   ]
+);
+
+export const monthlyPrizes = pgTable(
+  'monthly_prizes',
+  {
+    id: uuidPrimaryKey(),
+    /** The calendar month in Vietnam, as YYYY-MM. */
+    month: text().notNull().unique(),
+    sponsor: text().notNull(),
+    name: text().notNull(),
+    quantity: integer().notNull(),
+    /** When the winners were awarded. */
+    closedAt: instant(),
+  },
+  table => [check('monthly_prizes_quantity_positive', sql`${table.quantity} > 0`)]
 );
