@@ -10,6 +10,7 @@ import { createLogger } from './platform/logger.ts';
 import { createSmtpMailer } from './platform/mail/mailer.ts';
 import { runProgram, waitForShutdownSignal } from './platform/process.ts';
 import { createDirectoryMediaStore } from './platform/storage/directory-media-store.ts';
+import { createS3MediaStore } from './platform/storage/s3-media-store.ts';
 
 await runProgram(async () => {
   const config = readConfig(process.env);
@@ -18,11 +19,15 @@ await runProgram(async () => {
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    mediaStore: createDirectoryMediaStore(config.MEDIA_DIRECTORY),
+    mediaStore:
+      'bucket' in config.media
+        ? createS3MediaStore(config.media.bucket)
+        : createDirectoryMediaStore(config.media.directory),
     logger,
     authSecret: config.AUTH_SECRET,
     trustedProxyCount: config.TRUSTED_PROXY_COUNT,
-    contactEmail: config.MAIL_FROM,
+    contactEmail: config.contactEmail,
+    facebookPage: config.facebookPage,
     getPublicUrl: () => config.PUBLIC_URL,
   };
 

@@ -16,7 +16,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const nodeBindings = { incoming: { socket: { remoteAddress: '127.0.0.1' } } };
 
-function encodeBody(body) {
+export function encodeBody(body) {
   if (body === undefined || body instanceof FormData) return { body };
   return { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
 }

@@ -28,14 +28,19 @@ function createTask(job: ScheduledJob, dependencies: Dependencies): Task {
 export function startJobRunner(jobs: ScheduledJob[], dependencies: Dependencies): Promise<Runner> {
   return run({
     pgPool: dependencies.database.$client,
-    concurrency: 2,
+    // Enough that a job waiting for a slow mail server does not delay a draw.
+    concurrency: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error' || level === 'warning') dependencies.logger.warn(message);
     }),
     taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(job, dependencies)])),
     parsedCronItems: parseCronItems(
-      jobs.map(job => ({ task: job.name, match: job.schedule, options: { maxAttempts: 1 } }))
+      jobs.map(job => ({
+        task: job.name,
+        match: job.schedule,
+        options: { maxAttempts: 1, jobKey: job.name },
+      }))
     ),
   });
 }

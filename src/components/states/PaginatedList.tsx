@@ -1,6 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -86,6 +87,8 @@ export function PaginatedList<Item extends Identified>({
 }: PaginatedListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
@@ -94,6 +97,7 @@ export function PaginatedList<Item extends Identified>({
 
   return (
     <FlashList
+      ref={listRef}
       data={query.data}
       keyExtractor={item => String(item.id)}
       numColumns={columnCount}

@@ -8,6 +8,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 const CONNECTION_TIMEOUT_MS = 5_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -18,5 +19,16 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // connections; a checked-out connection emits its own, and also rejects its query.
   pool.on('error', error => logger.warn({ err: error }, 'Idle database connection closed'));
   pool.on('connect', client => client.on('error', () => undefined));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Drizzle never releases a pooled connection whose BEGIN fails, so an outage would drain the pool.
+  database.transaction = async (runStatements, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

@@ -1,11 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { isDatabaseOutage } from '../database/outage.ts';
 import { AppError } from '../errors.ts';
 import type { AppEnv } from './router.ts';
 
-export function handleError(error: Error, context: Context<AppEnv>): Response {
+export function handleError(thrown: Error, context: Context<AppEnv>): Response {
   const { logger } = context.var.dependencies;
+  const isOutage = !(thrown instanceof AppError) && isDatabaseOutage(thrown);
+  const error = isOutage
+    ? new AppError(503, 'database_unavailable', 'The database is unavailable.', { cause: thrown })
+    : thrown;
 
   if (error instanceof AppError) {
     if (error.status >= 500) logger.error({ err: error }, 'Dependency unavailable');

@@ -1,6 +1,6 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { MediaStore } from './media-store.ts';
+import { type MediaStore, throwStorageError } from './media-store.ts';
 
 export function createDirectoryMediaStore(directory: string): MediaStore {
   // The two-character prefix bounds the number of files per directory.
@@ -8,17 +8,13 @@ export function createDirectoryMediaStore(directory: string): MediaStore {
 
   return {
     async write(key, content) {
-      await mkdir(dirname(getPath(key)), { recursive: true });
-      await writeFile(getPath(key), content, { flush: true });
+      await mkdir(dirname(getPath(key)), { recursive: true }).catch(throwStorageError);
+      await writeFile(getPath(key), content, { flush: true }).catch(throwStorageError);
     },
-    async read(key) {
-      try {
-        return await readFile(getPath(key));
-      } catch (error) {
-        if (error instanceof Error && 'code' in error && error.code === 'ENOENT') return null;
-        throw error;
-      }
-    },
-    delete: key => rm(getPath(key), { force: true }),
+    read: key =>
+      readFile(getPath(key)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : throwStorageError(error)
+      ),
+    delete: key => rm(getPath(key), { force: true }).catch(throwStorageError),
   };
 }
