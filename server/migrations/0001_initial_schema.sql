@@ -322,6 +322,8 @@ CREATE TABLE "gear_items" (
 	"brand" text NOT NULL,
 	"model" text NOT NULL,
 	"notes" text NOT NULL,
+	"brand_key" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(translate(brand, 'đĐ', 'dd'), nfd), '[\u0300-\u036f]', '', 'g'))) STORED NOT NULL,
+	"product_key" text GENERATED ALWAYS AS ((lower(regexp_replace(normalize(translate(brand, 'đĐ', 'dd'), nfd), '[\u0300-\u036f]', '', 'g')) || chr(31) || lower(regexp_replace(normalize(translate(model, 'đĐ', 'dd'), nfd), '[\u0300-\u036f]', '', 'g')))) STORED NOT NULL,
 	CONSTRAINT "gear_items_setup_id_sort_index_pk" PRIMARY KEY("setup_id","sort_index")
 );
 --> statement-breakpoint
@@ -342,6 +344,7 @@ CREATE TABLE "setup_photos" (
 CREATE TABLE "setups" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"client_id" uuid,
 	"title" text NOT NULL,
 	"cover_id" text NOT NULL,
 	"heart_count" integer DEFAULT 0 NOT NULL,
@@ -459,9 +462,11 @@ CREATE INDEX "quizzes_champion_id_index" ON "quizzes" USING btree ("champion_id"
 CREATE UNIQUE INDEX "reports_one_open_index" ON "reports" USING btree ("reporter_id","target_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "gear_items_brand_key_setup_id_index" ON "gear_items" USING btree ("brand_key" text_pattern_ops,"setup_id");--> statement-breakpoint
+CREATE INDEX "gear_items_product_key_setup_id_index" ON "gear_items" USING btree ("product_key" text_pattern_ops,"setup_id");--> statement-breakpoint
 CREATE INDEX "hearts_setup_id_index" ON "hearts" USING btree ("setup_id");--> statement-breakpoint
 CREATE INDEX "setup_photos_media_id_index" ON "setup_photos" USING btree ("media_id");--> statement-breakpoint
-CREATE INDEX "setups_user_id_index" ON "setups" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "setups_user_id_client_id_index" ON "setups" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "setups_cover_id_index" ON "setups" USING btree ("cover_id");--> statement-breakpoint
 CREATE INDEX "setups_heart_count_id_index" ON "setups" USING btree ("heart_count","id");--> statement-breakpoint
 CREATE INDEX "setups_created_at_id_index" ON "setups" USING btree ("created_at","id");--> statement-breakpoint

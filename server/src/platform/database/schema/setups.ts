@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import {
   check,
   index,
@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, uuidPrimaryKey } from '../columns.ts';
@@ -20,6 +21,8 @@ export const setups = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    /** The `id` of the request that created the setup, which identifies a retry. */
+    clientId: uuid(),
     title: text().notNull(),
     /** The first photo. */
     coverId: text()
@@ -27,14 +30,14 @@ export const setups = pgTable(
       .references(() => media.id),
     heartCount: integer().notNull().default(0),
     gearCount: integer().notNull().default(0),
-    /** The title, brands and models, in lower case and without diacritics. */
+    /** The words of the title, brands and models, normalized, each preceded by a space. */
     searchText: text().notNull(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
     hiddenAt: instant(),
   },
   table => [
-    index().on(table.userId),
+    uniqueIndex().on(table.userId, table.clientId),
     index().on(table.coverId),
     index().on(table.heartCount, table.id),
     index().on(table.createdAt, table.id),
@@ -70,6 +73,16 @@ export const gearCategory = pgEnum('gear_category', [
   'other',
 ]);
 
+/** Lower case and without diacritics, so that spellings of one brand compare as equal. */
+export function toGearKey(name: SQLWrapper | string): SQL<string> {
+  return sql`lower(regexp_replace(normalize(translate(${name}, 'đĐ', 'dd'), nfd), '[\\u0300-\\u036f]', '', 'g'))`;
+}
+
+/** One column, because the planner underestimates a filter on two correlated ones. */
+export function toProductKey(brand: SQLWrapper | string, model: SQLWrapper | string): SQL<string> {
+  return sql`(${toGearKey(brand)} || chr(31) || ${toGearKey(model)})`;
+}
+
 export const gearItems = pgTable(
   'gear_items',
   {
@@ -81,8 +94,18 @@ export const gearItems = pgTable(
     brand: text().notNull(),
     model: text().notNull(),
     notes: text().notNull(),
+    brandKey: text()
+      .notNull()
+      .generatedAlwaysAs(toGearKey(sql`brand`)),
+    productKey: text()
+      .notNull()
+      .generatedAlwaysAs(toProductKey(sql`brand`, sql`model`)),
   },
-  table => [primaryKey({ columns: [table.setupId, table.sortIndex] })]
+  table => [
+    primaryKey({ columns: [table.setupId, table.sortIndex] }),
+    index().on(table.brandKey.op('text_pattern_ops'), table.setupId),
+    index().on(table.productKey.op('text_pattern_ops'), table.setupId),
+  ]
 );
 
 export const hearts = pgTable(

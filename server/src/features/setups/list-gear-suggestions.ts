@@ -1,0 +1,63 @@
+import { sql } from 'drizzle-orm';
+import { isSetupVisible } from '../../core/visibility/predicates.ts';
+import {
+  gearItems,
+  setups,
+  toGearKey,
+  toProductKey,
+} from '../../platform/database/schema/setups.ts';
+import { users } from '../../platform/database/schema/users.ts';
+import type { Dependencies } from '../../platform/dependencies.ts';
+import type { GearSuggestionQuery } from './schemas.ts';
+
+const MAX_SUGGESTION_COUNT = 8;
+// These three bound the work, however many gear items match a short prefix.
+const MAX_CANDIDATE_COUNT = 200;
+const MAX_COUNTED_USE_COUNT = 100;
+const SPELLING_SAMPLE_SIZE = 5;
+
+const MAX_CODE_POINT = '\u{10FFFF}';
+
+/** The most used brands that start with `prefix`, or models when `brand` is given. */
+export async function listGearSuggestions(
+  { database }: Dependencies,
+  viewerId: string | undefined,
+  { prefix, brand }: GearSuggestionQuery
+): Promise<string[]> {
+  const [name, key, keyPrefix] = brand
+    ? [gearItems.model, gearItems.productKey, toProductKey(brand, prefix)]
+    : [gearItems.brand, gearItems.brandKey, toGearKey(prefix)];
+  // The ~<~ operators compare bytes, as the text_pattern_ops indexes do.
+  const firstInRange = sql`${key} ~<~ (${keyPrefix} || ${MAX_CODE_POINT}) order by ${key} using ~<~ limit 1`;
+
+  // `candidates` is a loose index scan: one descent per distinct key.
+  const { rows } = await database.execute<{ name: string }>(sql`
+    with recursive candidates (key) as (
+      (select ${key} from ${gearItems} where ${key} ~>=~ ${keyPrefix} and ${firstInRange})
+      union all
+      select (select ${key} from ${gearItems} where ${key} ~>~ candidates.key and ${firstInRange})
+      from candidates where candidates.key is not null
+    ), ranked as (
+      select key, (
+        select count(*) from (
+          select from ${gearItems} where ${key} = candidate.key
+          order by ${gearItems.setupId} limit ${MAX_COUNTED_USE_COUNT}
+        ) uses
+      ) as use_count
+      from (select key from candidates where key is not null limit ${MAX_CANDIDATE_COUNT}) candidate
+      order by use_count desc, key
+    )
+    select spelling.name from ranked, lateral (
+      select mode() within group (order by name) as name from (
+        select ${name} as name from ${gearItems}
+        join ${setups} on ${setups.id} = ${gearItems.setupId}
+        join ${users} on ${users.id} = ${setups.userId}
+        where ${key} = ranked.key and ${isSetupVisible(viewerId)}
+        order by ${gearItems.setupId} limit ${SPELLING_SAMPLE_SIZE}
+      ) sample
+    ) spelling
+    where spelling.name <> ''
+    order by ranked.use_count desc, ranked.key limit ${MAX_SUGGESTION_COUNT}
+  `);
+  return rows.map(row => row.name);
+}
