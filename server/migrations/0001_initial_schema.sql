@@ -4,6 +4,7 @@ CREATE TYPE "public"."ticket_source" AS ENUM('join', 'check_in', 'heart', 'setup
 CREATE TYPE "public"."ledger_reason" AS ENUM('checkin', 'mission', 'quiz', 'redeem', 'refund', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."prize_source" AS ENUM('contest', 'giveaway', 'monthly');--> statement-breakpoint
 CREATE TYPE "public"."prize_status" AS ENUM('unclaimed', 'requested', 'shipped', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."report_category" AS ENUM('spam', 'offensive', 'harassment', 'stolen', 'other');--> statement-breakpoint
 CREATE TYPE "public"."report_status" AS ENUM('open', 'actioned', 'dismissed');--> statement-breakpoint
 CREATE TYPE "public"."report_target_type" AS ENUM('setup', 'entry', 'post', 'user');--> statement-breakpoint
 CREATE TYPE "public"."gear_category" AS ENUM('keyboard', 'mouse', 'monitor', 'audio', 'desk', 'chair', 'pc', 'laptop', 'other');--> statement-breakpoint
@@ -304,6 +305,7 @@ CREATE TABLE "reports" (
 	"reporter_id" uuid,
 	"target_type" "report_target_type" NOT NULL,
 	"target_id" uuid NOT NULL,
+	"category" "report_category" DEFAULT 'other' NOT NULL,
 	"reason" text NOT NULL,
 	"status" "report_status" DEFAULT 'open' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -461,7 +463,7 @@ CREATE INDEX "quizzes_starts_at_id_index" ON "quizzes" USING btree ("starts_at",
 CREATE INDEX "quizzes_champion_id_index" ON "quizzes" USING btree ("champion_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open_index" ON "reports" USING btree ("reporter_id","target_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
-CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reports_target_id_status_created_at_id_index" ON "reports" USING btree ("target_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "gear_items_brand_key_setup_id_index" ON "gear_items" USING btree ("brand_key" text_pattern_ops,"setup_id");--> statement-breakpoint
 CREATE INDEX "gear_items_product_key_setup_id_index" ON "gear_items" USING btree ("product_key" text_pattern_ops,"setup_id");--> statement-breakpoint
 CREATE INDEX "hearts_setup_id_index" ON "hearts" USING btree ("setup_id");--> statement-breakpoint

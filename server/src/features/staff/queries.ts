@@ -1,5 +1,6 @@
 import { and, count, eq, isNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { isReportQueued } from '../../core/reports/queue-predicate.ts';
 import { isEntryAwaitingReview } from '../../core/visibility/predicates.ts';
 import { getOnlyRow } from '../../platform/database/results.ts';
 import { auditLog } from '../../platform/database/schema/audit-log.ts';
@@ -51,7 +52,7 @@ export async function getQueueCounts({ database }: Dependencies): Promise<QueueC
       .from(entries)
       .innerJoin(contests, eq(contests.id, entries.contestId))
       .where(isEntryAwaitingReview),
-    database.$count(reports, eq(reports.status, 'open')),
+    database.$count(reports, isReportQueued),
     database.$count(redemptions, eq(redemptions.status, 'requested')),
     database.$count(prizes, eq(prizes.status, 'requested')),
   ]);

@@ -5,6 +5,16 @@ import { users } from './users.ts';
 
 export const reportTargetType = pgEnum('report_target_type', ['setup', 'entry', 'post', 'user']);
 
+export type ReportTargetType = (typeof reportTargetType.enumValues)[number];
+
+export const reportCategory = pgEnum('report_category', [
+  'spam',
+  'offensive',
+  'harassment',
+  'stolen',
+  'other',
+]);
+
 export const reportStatus = pgEnum('report_status', ['open', 'actioned', 'dismissed']);
 
 export const reports = pgTable(
@@ -15,6 +25,8 @@ export const reports = pgTable(
     reporterId: uuid().references(() => users.id),
     targetType: reportTargetType().notNull(),
     targetId: uuid().notNull(),
+    category: reportCategory().notNull().default('other'),
+    /** The reporter's own words. Required only for the category `other`. */
     reason: text().notNull(),
     status: reportStatus().notNull().default('open'),
     createdAt: instant().notNull(),
@@ -24,6 +36,6 @@ export const reports = pgTable(
       .on(table.reporterId, table.targetId)
       .where(sql`${table.status} = 'open'`),
     index().on(table.status, table.createdAt, table.id),
-    index().on(table.targetId),
+    index().on(table.targetId, table.status, table.createdAt, table.id),
   ]
 );

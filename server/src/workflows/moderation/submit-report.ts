@@ -1,0 +1,26 @@
+import { reports } from '../../platform/database/schema/reports.ts';
+import { lockActiveUser } from '../../platform/database/user-locks.ts';
+import type { Dependencies } from '../../platform/dependencies.ts';
+import { AppError } from '../../platform/errors.ts';
+import { getTarget } from './get-target.ts';
+import type { ReportInput } from './schemas.ts';
+
+/** Ignores blocks, so that blocking someone cannot stop them from reporting you. */
+export function submitReport(
+  { database, clock }: Dependencies,
+  reporterId: string,
+  report: ReportInput
+): Promise<void> {
+  return database.transaction(async transaction => {
+    await lockActiveUser(transaction, reporterId);
+    const { ownerId } = await getTarget(transaction, report.targetType, report.targetId);
+    if (ownerId === reporterId) {
+      throw new AppError(422, 'cannot_report_self', 'The target belongs to the reporter.');
+    }
+    // A repeated report succeeds and leaves the open one as it is, so that a retry is safe.
+    await transaction
+      .insert(reports)
+      .values({ ...report, reporterId, createdAt: clock.now() })
+      .onConflictDoNothing();
+  });
+}
