@@ -113,6 +113,7 @@ CREATE TABLE "group_posts" (
 	"permalink" text NOT NULL,
 	"posted_at" timestamp (3) with time zone NOT NULL,
 	"hidden_at" timestamp (3) with time zone,
+	"is_edited_by_staff" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "group_posts_externalId_unique" UNIQUE("external_id")
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, uuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
 
@@ -16,6 +16,8 @@ export const groupPosts = pgTable(
     permalink: text().notNull(),
     postedAt: instant().notNull(),
     hiddenAt: instant(),
+    /** Once set, imports refresh only the counts, and keep the text and image that staff chose. */
+    isEditedByStaff: boolean().notNull().default(false),
   },
   table => [index().on(table.postedAt, table.id)]
 );
