@@ -50,3 +50,7 @@ export function assertMatchesSchema(method, url, body) {
   if (!validate(body))
     throw new Error(`${route} does not match its schema: ${JSON.stringify(validate.errors)}`);
 }
+
+export function resolveSchema(schema) {
+  return schema.$ref ? document.components.schemas[schema.$ref.split('/').at(-1)] : schema;
+}

@@ -1,7 +1,8 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { isTransientError } from './ApiError';
 
 /** Tells TanStack Query when the server is reachable and when the app is in the foreground. */
 export function subscribeToConnectivity(apiUrl: string): () => void {
@@ -22,6 +23,11 @@ export function subscribeToConnectivity(apiUrl: string): () => void {
     stopWatchingNetwork();
     appStateSubscription.remove();
   };
+}
+
+/** The periodic probe would notice an unreachable server only up to a minute later. */
+export function recheckConnectionAfter(error: unknown): void {
+  if (isTransientError(error)) void refresh();
 }
 
 const subscribeToOnlineState = (onChange: () => void): (() => void) =>

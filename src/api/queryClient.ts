@@ -1,5 +1,6 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from './ApiError';
+import { recheckConnectionAfter } from './connectivity';
 
 interface MutationOptions extends Record<string, unknown> {
   /** The screen shows the error itself, as a form does, so no toast appears. */
@@ -29,8 +30,10 @@ export function createQueryClient(showError: (error: unknown) => void): QueryCli
       // A write fails while offline instead of waiting and running unexpectedly later.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
+    queryCache: new QueryCache({ onError: recheckConnectionAfter }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _result, { meta }) => {
+        recheckConnectionAfter(error);
         if (!meta?.showsOwnError) showError(error);
       },
       // One write can change points, missions and several lists, and a refusal often means stale
