@@ -6,6 +6,7 @@ export const Photo = z
   .object({
     url: z.string(),
     thumbnailUrl: z.string(),
+    watermarkedUrl: z.string(),
     thumbhash: z.string(),
     width: z.int(),
     height: z.int(),
@@ -51,9 +52,12 @@ export function toPhoto(
   dependencies: Dependencies,
   { id, thumbhash, width, height }: PhotoRow
 ): Photo {
+  const mediaUrl = `${dependencies.getPublicUrl()}/media`;
+  const fileName = getFileNames(id).fullSize;
   return {
-    url: `${dependencies.getPublicUrl()}/media/${getFileNames(id).fullSize}`,
+    url: `${mediaUrl}/${fileName}`,
     thumbnailUrl: getThumbnailUrl(dependencies, id),
+    watermarkedUrl: `${mediaUrl}/watermarked/${fileName}`,
     thumbhash,
     width,
     height,

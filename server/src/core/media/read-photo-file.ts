@@ -12,6 +12,8 @@ const getPhotoStateQuery = definePreparedQuery(database =>
     .select({
       isHidden: sql<boolean | null>`${mediaReferences.isHidden}
         or (${users.suspendedAt} is not null and ${mediaReferences.isEditorial} is not true)`,
+      isEditorial: mediaReferences.isEditorial,
+      ownerHandle: users.handle,
     })
     .from(media)
     .leftJoin(mediaReferences, eq(mediaReferences.mediaId, media.id))
@@ -25,12 +27,18 @@ const getPhotoStateQuery = definePreparedQuery(database =>
     .prepare('photo_state')
 );
 
+interface PhotoFile {
+  content: Buffer;
+  /** Null for an imported or editorial photo, which the uploader did not take. */
+  authorHandle: string | null;
+}
+
 /** Photos of deleted content are not found, and those of hidden content only by staff. */
 export async function readPhotoFile(
   { database, mediaStore, clock }: Dependencies,
   viewer: Viewer | null,
   fileName: string
-): Promise<Buffer> {
+): Promise<PhotoFile> {
   const states = await getPhotoStateQuery(database).execute({
     mediaId: fileName.slice(0, MEDIA_ID_LENGTH),
     now: clock.now(),
@@ -39,5 +47,5 @@ export async function readPhotoFile(
   const isReadable = states.length > 0 && (!isHidden || viewer?.role === 'staff');
   const content = isReadable ? await mediaStore.read(fileName) : null;
   if (!content) throw createNotFoundError('Photo', fileName);
-  return content;
+  return { content, authorHandle: states.find(state => !state.isEditorial)?.ownerHandle ?? null };
 }
