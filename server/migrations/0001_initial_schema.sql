@@ -229,6 +229,13 @@ CREATE TABLE "mission_events" (
 	CONSTRAINT "mission_events_user_id_mission_key_period_start_subject_id_pk" PRIMARY KEY("user_id","mission_key","period_start","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "score_counts" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "score_counts_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"board" text NOT NULL,
+	"score" integer NOT NULL,
+	"member_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "user_badges" (
 	"user_id" uuid NOT NULL,
 	"badge_key" text NOT NULL,
@@ -379,6 +386,9 @@ CREATE TABLE "users" (
 	"streak" integer DEFAULT 0 NOT NULL,
 	"last_check_in_date" date,
 	"received_heart_count" integer DEFAULT 0 NOT NULL,
+	"celebrated_points" integer DEFAULT 0 NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "users_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"is_ranked" boolean GENERATED ALWAYS AS (role = 'member' and registered_at is not null and suspended_at is null and deleted_at is null) STORED NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"registered_at" timestamp (3) with time zone,
 	"suspended_at" timestamp (3) with time zone,
@@ -455,7 +465,8 @@ CREATE INDEX "media_expires_at_index" ON "media" USING btree ("expires_at");--> 
 CREATE INDEX "media_references_media_id_index" ON "media_references" USING btree ("media_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_id_index" ON "notifications" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "notifications_email_pending_index" ON "notifications" USING btree ("id") WHERE "notifications"."is_email_pending";--> statement-breakpoint
-CREATE INDEX "ledger_entries_user_id_id_index" ON "ledger_entries" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_user_id_created_at_id_index" ON "ledger_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "score_counts_board_score_index" ON "score_counts" USING btree ("board","score");--> statement-breakpoint
 CREATE INDEX "prizes_status_claimed_at_index" ON "prizes" USING btree ("status","claimed_at");--> statement-breakpoint
 CREATE INDEX "prizes_phone_index" ON "prizes" USING btree (("address" ->> 'phone'));--> statement-breakpoint
 CREATE INDEX "quiz_answers_user_id_index" ON "quiz_answers" USING btree ("user_id");--> statement-breakpoint
@@ -475,4 +486,6 @@ CREATE INDEX "setups_heart_count_id_index" ON "setups" USING btree ("heart_count
 CREATE INDEX "setups_created_at_id_index" ON "setups" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "setups_gear_count_id_index" ON "setups" USING btree ("gear_count","id");--> statement-breakpoint
 CREATE INDEX "setups_search_text_index" ON "setups" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "users_points_board_index" ON "users" USING btree ((-"points"),"sequence_number") WHERE "users"."is_ranked";--> statement-breakpoint
+CREATE INDEX "users_hearts_board_index" ON "users" USING btree ((-"received_heart_count"),"sequence_number") WHERE "users"."is_ranked";

@@ -17,7 +17,7 @@ export async function awardBadges(
     const { target, selectProgress } = badgeRules[badgeKey];
     await transaction.execute(sql`
       insert into ${userBadges} (user_id, badge_key, earned_at)
-      select ${userId}, ${badgeKey}, ${now} where (${selectProgress(userId)}) >= ${target}
+      select ${userId}, ${badgeKey}, ${now} where (${selectProgress(userId, now)}) >= ${target}
       on conflict do nothing
     `);
   }

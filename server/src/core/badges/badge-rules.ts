@@ -4,6 +4,7 @@ import type { BadgeKey } from '../../platform/database/schema/points.ts';
 import { quizzes } from '../../platform/database/schema/quizzes.ts';
 import { gearItems, setups } from '../../platform/database/schema/setups.ts';
 import { users } from '../../platform/database/schema/users.ts';
+import { getPreviousDate } from '../streaks/streak.ts';
 
 const COMPLETE_SETUP_CATEGORIES = ['keyboard', 'mouse', 'monitor', 'audio', 'desk', 'chair'];
 const LAST_PODIUM_RANK = 3;
@@ -11,7 +12,7 @@ const LAST_PODIUM_RANK = 3;
 interface BadgeRule {
   target: number;
   /** A scalar query. Its result may be null, which means no progress. */
-  selectProgress: (userId: string) => SQL;
+  selectProgress: (userId: string, now: Date) => SQL;
 }
 
 const fromOwnGear = (userId: string): SQL =>
@@ -32,8 +33,8 @@ export const badgeRules: Record<BadgeKey, BadgeRule> = {
   },
   dedicated: {
     target: 30,
-    selectProgress: userId =>
-      sql`select ${users.streak} from ${users} where ${users.id} = ${userId}`,
+    selectProgress: (userId, now) =>
+      sql`select ${users.streak} from ${users} where ${users.id} = ${userId} and ${users.lastCheckInDate} >= ${getPreviousDate(now)}`,
   },
   arena_champion: {
     target: 1,

@@ -28,3 +28,10 @@ export function getMissionPeriod(
   if (period === 'once') return { startDate: '1970-01-01', endsAt: null };
   return getPeriod(period === 'daily' ? 'day' : 'week', now);
 }
+
+export const MISSION_KEYS = MISSIONS.map(mission => mission.key);
+
+/** The `referenceKey` of the ledger entry that pays a mission for one period. */
+export function getMissionReferenceKey(missionKey: string, periodStart: string): string {
+  return `${missionKey}:${periodStart}`;
+}

@@ -2,7 +2,13 @@ import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../platform/database/client.ts';
 import { missionEvents } from '../../platform/database/schema/points.ts';
 import { createLedgerEntry } from '../ledger/create-ledger-entry.ts';
-import { type ActivityType, getMissionPeriod, type Mission, MISSIONS } from './missions.ts';
+import {
+  type ActivityType,
+  getMissionPeriod,
+  getMissionReferenceKey,
+  type Mission,
+  MISSIONS,
+} from './missions.ts';
 
 interface Activity {
   userId: string;
@@ -41,7 +47,7 @@ async function advanceMission(
       userId,
       delta: mission.reward,
       reason: 'mission',
-      referenceKey: `${mission.key}:${periodStart}`,
+      referenceKey: getMissionReferenceKey(mission.key, periodStart),
     },
     now
   );

@@ -4,13 +4,21 @@ import { getVietnamDate } from '../../platform/vietnam-time.ts';
 
 type CheckInState = Pick<User, 'streak' | 'lastCheckInDate'>;
 
-export function hasCheckedInToday({ lastCheckInDate }: CheckInState, now: Date): boolean {
-  return lastCheckInDate === getVietnamDate(now);
+/** Yesterday in Vietnam, which has no daylight saving, so that a day is always 24 hours. */
+export function getPreviousDate(now: Date): string {
+  return getVietnamDate(subHours(now, 24));
 }
 
-/** Reads 0 once a day is missed. Vietnam has no daylight saving, so a day is 24 hours. */
+/** A later date counts too: around midnight, another process's clock may be ahead. */
+function hasCheckedInSince({ lastCheckInDate }: CheckInState, date: string): boolean {
+  return lastCheckInDate !== null && lastCheckInDate >= date;
+}
+
+export function hasCheckedInToday(state: CheckInState, now: Date): boolean {
+  return hasCheckedInSince(state, getVietnamDate(now));
+}
+
+/** Reads 0 once a day is missed. */
 export function getCurrentStreak(state: CheckInState, now: Date): number {
-  return hasCheckedInToday(state, now) || hasCheckedInToday(state, subHours(now, 24))
-    ? state.streak
-    : 0;
+  return hasCheckedInSince(state, getPreviousDate(now)) ? state.streak : 0;
 }

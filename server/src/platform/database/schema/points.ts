@@ -39,7 +39,7 @@ export const ledgerEntries = pgTable(
   },
   table => [
     unique('ledger_entries_settled_once').on(table.userId, table.reason, table.referenceKey),
-    index().on(table.userId, table.id),
+    index().on(table.userId, table.createdAt, table.id),
     check(
       'ledger_entries_delta_sign',
       sql`case ${table.reason} when 'admin' then ${table.delta} <> 0 when 'redeem' then ${table.delta} < 0 else ${table.delta} > 0 end`
@@ -89,4 +89,23 @@ export const userBadges = pgTable(
     celebratedAt: instant(),
   },
   table => [primaryKey({ columns: [table.userId, table.badgeKey] })]
+);
+
+export const BOARDS = ['points', 'hearts'] as const;
+
+export type Board = (typeof BOARDS)[number];
+
+/**
+ * A histogram of the ranked members' positive scores, written only by a trigger on `users`. One
+ * score may have several rows, because a writer never waits for a locked one: read their sum.
+ */
+export const scoreCounts = pgTable(
+  'score_counts',
+  {
+    id: sequencePrimaryKey(),
+    board: text({ enum: BOARDS }).notNull(),
+    score: integer().notNull(),
+    memberCount: integer().notNull(),
+  },
+  table => [index().on(table.board, table.score)]
 );

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
+  boolean,
   check,
   date,
   index,
@@ -33,6 +35,16 @@ export const users = pgTable(
     lastCheckInDate: date(),
     /** The hearts on the member's setups that are not hidden. */
     receivedHeartCount: integer().notNull().default(0),
+    /** The member has been congratulated on every rank title up to this many points. */
+    celebratedPoints: integer().notNull().default(0),
+    /** Orders equal scores on the boards, so that a cursor need not reveal `id`. */
+    sequenceNumber: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+    /** On the boards. A column, so that their indexes, trigger and queries cannot disagree. */
+    isRanked: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`role = 'member' and registered_at is not null and suspended_at is null and deleted_at is null`
+      ),
     createdAt: instant().notNull(),
     /** When the member chose a handle and accepted the terms. */
     registeredAt: instant(),
@@ -40,6 +52,13 @@ export const users = pgTable(
     deletedAt: instant(),
   },
   table => [
+    // Negated, so that one row comparison continues "highest score, then oldest account".
+    index('users_points_board_index')
+      .on(sql`(-${table.points})`, table.sequenceNumber)
+      .where(sql`${table.isRanked}`),
+    index('users_hearts_board_index')
+      .on(sql`(-${table.receivedHeartCount})`, table.sequenceNumber)
+      .where(sql`${table.isRanked}`),
     check('users_handle_format', sql`${table.handle} ~ '^[a-z0-9_]{3,20}$'`),
     check('users_points_not_negative', sql`${table.points} >= 0`),
     check('users_wallet_balance_not_negative', sql`${table.walletBalance} >= 0`),
