@@ -10,6 +10,7 @@ import { createLocalApp } from './local-app.ts';
 import { createLocalDependencies } from './local-dependencies.ts';
 import { createLoginRoutes } from './login-routes.ts';
 import { startMailbox } from './mailbox.ts';
+import { createQuizStartRoutes } from './quiz-start-routes.ts';
 import { seedEmptyDatabase } from './seed/seed-database.ts';
 
 await runProgram(async () => {
@@ -25,13 +26,18 @@ await runProgram(async () => {
   await seedEmptyDatabase(dependencies);
   await restoreDemoPhotos(dependencies);
 
-  const app = createLocalApp(dependencies, createLoginRoutes(dependencies.database, mailbox));
+  const localRoutes = createLoginRoutes(dependencies.database, mailbox).route(
+    '/',
+    createQuizStartRoutes(dependencies)
+  );
+  const app = createLocalApp(dependencies, localRoutes);
   const jobRunner = await startJobRunner(scheduledJobs, dependencies);
   const server = await startHttpServer({
     fetch: app.fetch,
     port: Number(process.env.PORT ?? 3000),
   });
   console.log(`The development server is listening on http://localhost:${server.port}`);
+  console.log(`Start a live quiz with: curl -X POST http://localhost:${server.port}/dev/quizzes`);
 
   await waitForShutdownSignal();
   await Promise.all([server.close(), jobRunner.stop(), mailbox.close()]);

@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 
@@ -13,6 +14,7 @@ interface NetworkFault {
 export function createNetworkFaultRoutes(): Hono<{ Bindings: HttpBindings }> {
   let faults: NetworkFault[] = [];
   let requestLog: string[] = [];
+  const upgradedSockets: Socket[] = [];
 
   return new Hono<{ Bindings: HttpBindings }>()
     .get('/test/requests', context => context.json(requestLog))
@@ -25,9 +27,14 @@ export function createNetworkFaultRoutes(): Hono<{ Bindings: HttpBindings }> {
       requestLog = [];
       return context.body(null, 204);
     })
+    .delete('/test/sockets', context => {
+      for (const socket of upgradedSockets.splice(0)) socket.destroy();
+      return context.body(null, 204);
+    })
     .use(async (context, next) => {
       const route = `${context.req.method} ${context.req.path}`;
       requestLog.push(route);
+      if (context.req.header('Upgrade')) upgradedSockets.push(context.env.incoming.socket);
       const fault = faults.find(candidate => candidate.route === route && candidate.count > 0);
       if (!fault) return next();
 

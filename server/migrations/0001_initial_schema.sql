@@ -284,6 +284,9 @@ CREATE TABLE "quiz_answers" (
 CREATE TABLE "quiz_players" (
 	"quiz_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"rank" integer,
+	"score" integer,
+	"correct_count" integer,
 	CONSTRAINT "quiz_players_quiz_id_user_id_pk" PRIMARY KEY("quiz_id","user_id")
 );
 --> statement-breakpoint
@@ -305,7 +308,9 @@ CREATE TABLE "quizzes" (
 	"question_seconds" integer DEFAULT 15 NOT NULL,
 	"finished_at" timestamp (3) with time zone,
 	"champion_id" uuid,
-	"cancel_reason" text
+	"cancel_reason" text,
+	"final_player_count" integer,
+	"top_scores" integer[]
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
@@ -471,8 +476,10 @@ CREATE INDEX "prizes_status_claimed_at_index" ON "prizes" USING btree ("status",
 CREATE INDEX "prizes_phone_index" ON "prizes" USING btree (("address" ->> 'phone'));--> statement-breakpoint
 CREATE INDEX "quiz_answers_user_id_index" ON "quiz_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "quiz_players_user_id_index" ON "quiz_players" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "quiz_players_quiz_id_rank_index" ON "quiz_players" USING btree ("quiz_id","rank");--> statement-breakpoint
 CREATE INDEX "quizzes_starts_at_id_index" ON "quizzes" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "quizzes_champion_id_index" ON "quizzes" USING btree ("champion_id");--> statement-breakpoint
+CREATE INDEX "quizzes_undecided_index" ON "quizzes" USING btree ("starts_at","id") WHERE "quizzes"."finished_at" is null and "quizzes"."cancel_reason" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open_index" ON "reports" USING btree ("reporter_id","target_id") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_id_index" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_status_created_at_id_index" ON "reports" USING btree ("target_id","status","created_at","id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, uuidPrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
@@ -13,8 +14,18 @@ export const quizzes = pgTable(
     finishedAt: instant(),
     championId: uuid().references(() => users.id),
     cancelReason: text(),
+    /** Set at the finish, like `topScores`, so that deleting an account changes no result. */
+    finalPlayerCount: integer(),
+    /** The best totals, rank 1 first. */
+    topScores: integer().array(),
   },
-  table => [index().on(table.startsAt, table.id), index().on(table.championId)]
+  table => [
+    index().on(table.startsAt, table.id),
+    index().on(table.championId),
+    index('quizzes_undecided_index')
+      .on(table.startsAt, table.id)
+      .where(sql`${table.finishedAt} is null and ${table.cancelReason} is null`),
+  ]
 );
 
 export const quizQuestions = pgTable(
@@ -41,8 +52,16 @@ export const quizPlayers = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
+    // Null until the finish, and for a player who was no longer eligible then.
+    rank: integer(),
+    score: integer(),
+    correctCount: integer(),
   },
-  table => [primaryKey({ columns: [table.quizId, table.userId] }), index().on(table.userId)]
+  table => [
+    primaryKey({ columns: [table.quizId, table.userId] }),
+    index().on(table.userId),
+    index().on(table.quizId, table.rank),
+  ]
 );
 
 export const quizAnswers = pgTable(
