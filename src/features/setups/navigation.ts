@@ -1,9 +1,15 @@
+import { modalOptions } from '@/components/layout/screenOptions';
+import { renderWithAccount } from '@/features/auth/components/AccountRequired';
+import { GearEditorScreen } from './screens/GearEditorScreen';
+import { GearSetupsScreen } from './screens/GearSetupsScreen';
+import { MySetupsScreen } from './screens/MySetupsScreen';
 import { SetupDetailScreen } from './screens/SetupDetailScreen';
 import { SetupEditorScreen } from './screens/SetupEditorScreen';
-import { MySetupsScreen } from './screens/MySetupsScreen';
 
 export const setupScreens = {
-  SetupDetail: { screen: SetupDetailScreen },
-  SetupEditor: { screen: SetupEditorScreen },
-  MySetups: { screen: MySetupsScreen },
+  SetupDetail: { screen: SetupDetailScreen, linking: 'setups/:setupId' },
+  GearSetups: { screen: GearSetupsScreen, linking: 'gear/:brand' },
+  MySetups: { screen: MySetupsScreen, layout: renderWithAccount, linking: 'me/setups' },
+  SetupEditor: { screen: SetupEditorScreen, layout: renderWithAccount, options: modalOptions },
+  GearEditor: { screen: GearEditorScreen, layout: renderWithAccount, options: modalOptions },
 };

@@ -1,0 +1,91 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { hasErrorCode } from '@/api/ApiError';
+import { limits } from '@/api/generated/limits';
+import type { Schemas } from '@/api/types';
+import { FormBody } from '@/components/form/FormBody';
+import { TextField } from '@/components/form/TextField';
+import { useForm } from '@/components/form/useForm';
+import { showSuccessToast } from '@/components/toasts';
+import { useDeleteSetup, useSaveSetup } from '../../api/hooks';
+import { usePhotoUploads } from '../../hooks/usePhotoUploads';
+import {
+  type GearChange,
+  getInitialSetupValues,
+  type SetupFormValues,
+  setupSchema,
+} from '../../setupFormValues';
+import { DeleteSetupButton } from './DeleteSetupButton';
+import { GearField } from './GearField';
+import { PhotosField } from './PhotosField';
+import { SetupLimitNotice } from './SetupLimitNotice';
+
+interface SetupFormProps {
+  /** Undefined for a new setup. */
+  setup?: Schemas['SetupDetail'];
+  gearChange: GearChange | undefined;
+}
+
+export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
+  const { t } = useTranslation(['setups', 'common']);
+  const navigation = useNavigation();
+  const uploads = usePhotoUploads();
+  const saveSetup = useSaveSetup(setup?.id);
+  const deleteSetup = useDeleteSetup();
+  const [initialValues] = useState(() => getInitialSetupValues(setup));
+
+  async function submitSetup({ photos, ...fields }: SetupFormValues): Promise<void> {
+    const photoUrls = await Promise.all(photos.map(uploads.ensureUploaded));
+    const setupId = await saveSetup
+      .mutateAsync({ ...fields, photoUrls })
+      .catch((error: unknown) => {
+        // An upload has expired, so the next attempt repeats them.
+        if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.forgetUpload);
+        throw error;
+      });
+    showSuccessToast(t('editor.saved'));
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(
+      setup ? StackActions.pop() : StackActions.replace('SetupDetail', { setupId })
+    );
+  }
+
+  function leaveDeletedSetup(): void {
+    showSuccessToast(t('editor.deleted'));
+    // The screen below the editor shows the deleted setup.
+    if (navigation.isFocused()) navigation.dispatch(StackActions.pop(2));
+  }
+
+  const form = useForm({ initialValues, schema: setupSchema, onSubmit: submitSetup });
+  const isDeleting = deleteSetup.isPending || deleteSetup.isSuccess;
+
+  return (
+    <FormBody form={form} submitLabel={t('common:actions.save')} keepsDraft={isDeleting}>
+      {!setup && !form.isSubmitting && <SetupLimitNotice />}
+      {/* A save can wait for uploads, and would not include an edit made in that time. */}
+      <View pointerEvents={form.isSubmitting ? 'none' : 'auto'} className="gap-4">
+        <TextField
+          form={form}
+          name="title"
+          label={t('common:fields.title')}
+          placeholder={t('editor.titlePlaceholder')}
+          characterLimit={limits.SetupInput.title}
+          editable={!form.isSubmitting}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+        />
+        <PhotosField form={form} uploads={uploads} />
+        <GearField form={form} gearChange={gearChange} />
+        {setup && (
+          <DeleteSetupButton
+            title={setup.title}
+            isDeleting={isDeleting}
+            onConfirm={() => deleteSetup.mutate(setup.id, { onSuccess: leaveDeletedSetup })}
+          />
+        )}
+      </View>
+    </FormBody>
+  );
+}
