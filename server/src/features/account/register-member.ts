@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { awardFoundingBadge } from '../../core/badges/award-badges.ts';
 import { isConstraintViolation } from '../../platform/database/results.ts';
 import { users } from '../../platform/database/schema/users.ts';
-import { lockActiveUser } from '../../platform/database/user-locks.ts';
+import { lockUsers } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
 
@@ -21,7 +21,10 @@ export async function registerMember(
   if (RESERVED_HANDLES.includes(handle)) throw handleTakenError;
 
   await database.transaction(async transaction => {
-    const user = await lockActiveUser(transaction, userId);
+    // An account that inherited a suspension may register: staff need a handle to lift it.
+    const [user] = await lockUsers(transaction, [userId]);
+    if (!user || user.deletedAt)
+      throw new AppError(401, 'unauthorized', 'The account was deleted.');
     // A retry after a lost response succeeds again.
     if (user.handle === handle) return;
     if (user.handle)

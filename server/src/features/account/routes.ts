@@ -6,9 +6,9 @@ import {
   jsonBody,
   jsonResponses,
 } from '../../platform/http/router.ts';
-import { getAccount } from './queries.ts';
+import { getAccount, getAccountCounts } from './queries.ts';
 import { registerMember } from './register-member.ts';
-import { Account, LocaleUpdate, Registration } from './schemas.ts';
+import { Account, AccountCounts, LocaleUpdate, Registration } from './schemas.ts';
 import { setLocale } from './set-locale.ts';
 
 export const accountRoutes = createRouter();
@@ -24,6 +24,20 @@ accountRoutes.openapi(
   async context => {
     const { dependencies, viewer } = context.var;
     return context.json(await getAccount(dependencies, viewer.id), 200);
+  }
+);
+
+accountRoutes.openapi(
+  createRoute({
+    ...accountAccess,
+    method: 'get',
+    path: '/me/counts',
+    summary: 'Count the entries, setups, deliveries, addresses and badges of the account',
+    responses: jsonResponses(AccountCounts),
+  }),
+  async context => {
+    const { dependencies, viewer } = context.var;
+    return context.json(await getAccountCounts(dependencies, viewer.id), 200);
   }
 );
 

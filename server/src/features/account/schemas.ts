@@ -21,6 +21,18 @@ export const Account = z
 
 export type Account = z.infer<typeof Account>;
 
+export const AccountCounts = z
+  .object({
+    entryCount: z.int(),
+    setupCount: z.int(),
+    deliveryCount: z.int().openapi({ description: 'Redemptions and prizes' }),
+    addressCount: z.int(),
+    badgeCount: z.int(),
+  })
+  .openapi('AccountCounts');
+
+export type AccountCounts = z.infer<typeof AccountCounts>;
+
 const HandleInput = z
   .string()
   .trim()

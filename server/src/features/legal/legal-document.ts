@@ -1,5 +1,5 @@
 import { html } from 'hono/html';
-import { type Html, renderPage } from '../../core/web-pages/layout.ts';
+import type { PageContent } from '../../core/web-pages/layout.ts';
 import type { Locale } from '../../platform/locale.ts';
 
 export type LegalDocument = Record<
@@ -7,7 +7,7 @@ export type LegalDocument = Record<
   { title: string; sections: [heading: string, text: string][] }
 >;
 
-export function renderLegalDocument(document: LegalDocument, locale: Locale): Html {
+export function renderLegalDocument(document: LegalDocument, locale: Locale): PageContent {
   const { title, sections } = document[locale];
   const body = html`<h1>${title}</h1>
     ${sections.map(
@@ -15,5 +15,5 @@ export function renderLegalDocument(document: LegalDocument, locale: Locale): Ht
         html`<h2>${heading}</h2>
           <p>${text}</p>`
     )}`;
-  return renderPage({ locale, title, body });
+  return { title, body };
 }

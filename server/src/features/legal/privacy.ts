@@ -17,6 +17,22 @@ export const privacyPolicy: LegalDocument = {
         'Không theo dõi',
         'Deskglow không có quảng cáo, không dùng công cụ phân tích của bên thứ ba và không bán dữ liệu.',
       ],
+      [
+        'Tải dữ liệu của bạn',
+        'Trong thẻ Tôi, chọn Xuất dữ liệu để nhận một tệp JSON gồm những gì Deskglow lưu về bạn, kèm liên kết tới ảnh.',
+      ],
+      [
+        'Xoá tài khoản',
+        'Bạn có thể xoá tài khoản trong thẻ Tôi, hoặc qua liên kết Xoá tài khoản ở cuối trang này. Email, họ tên, số điện thoại, địa chỉ, góc máy, bài dự thi, tim, huy hiệu và thông báo bị xoá ngay. Ảnh ngừng hiển thị ngay và tệp ảnh bị xoá sau vài phút. Quà và giải thưởng chưa gửi bị huỷ.',
+      ],
+      [
+        'Những gì còn lại sau khi xoá',
+        'Tên người dùng được giữ 30 ngày để không ai mạo danh bạn. Lịch sử điểm, đơn quà và giải thưởng (không kèm địa chỉ), vé quay thưởng, thứ hạng cuộc thi, kết quả đố vui, báo cáo bạn đã gửi và các quyết định của ban quản trị được giữ ở dạng ẩn danh, để sổ sách khớp và các kết quả cũ vẫn kiểm chứng được.',
+      ],
+      [
+        'Mã băm của email',
+        'Deskglow chỉ giữ một mã băm có khoá (HMAC) của email trong hai trường hợp. Nếu tài khoản đang bị tạm khoá, mã được giữ đến khi lệnh khoá được gỡ, để việc đăng ký lại không xoá lệnh khoá. Nếu bạn có vé trong một đợt quay thưởng đang mở, mã được giữ đến khi đợt đó kết thúc, để không ai nhận vé hai lần. Mã này không được dùng cho việc gì khác.',
+      ],
     ],
   },
   en: {
@@ -32,6 +48,22 @@ export const privacyPolicy: LegalDocument = {
       ],
       ['Photos', 'Location and all other metadata are removed from a photo when you upload it.'],
       ['No tracking', 'Deskglow has no advertising or third-party analytics, and sells no data.'],
+      [
+        'Exporting your data',
+        'On the Me tab, Export my data gives you a JSON file of what Deskglow stores about you, with links to your photos.',
+      ],
+      [
+        'Deleting your account',
+        'Delete your account on the Me tab, or through Delete account at the bottom of this page. Your email, name, phone number, addresses, setups, entries, hearts, badges and notifications are deleted at once. Your photos disappear at once, and their files are deleted within minutes. Unshipped gifts and prizes are cancelled.',
+      ],
+      [
+        'What remains afterwards',
+        'Your handle is reserved for 30 days, so that nobody can pose as you. Points history, gift and prize orders (without the address), giveaway tickets, contest ranks, quiz results, reports that you sent and staff decisions remain anonymously, so that the accounts add up and past results can still be verified.',
+      ],
+      [
+        'A hash of your email',
+        'Deskglow keeps a keyed hash (HMAC) of your email in two cases only. If your account is suspended, it is kept until the suspension is lifted, so that registering again does not lift it. If you hold tickets in an open giveaway, it is kept until that giveaway ends, so that nobody gets tickets twice. It is used for nothing else.',
+      ],
     ],
   },
 };

@@ -1,0 +1,33 @@
+import type { Locale } from '../../platform/locale.ts';
+import { texts } from './texts.ts';
+
+interface Schedule {
+  startsAt?: Date;
+  endsAt: Date;
+  cancelReason: string | null;
+}
+
+/** In Vietnam time, with its offset: the server does not know the visitor's time zone. */
+function formatTime(time: Date, locale: Locale): string {
+  return time.toLocaleString(locale, {
+    timeZone: 'Asia/Ho_Chi_Minh',
+    timeZoneName: 'shortOffset',
+    day: 'numeric',
+    month: 'short',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+}
+
+export function describeSchedule(
+  { startsAt, endsAt, cancelReason }: Schedule,
+  now: Date,
+  locale: Locale
+): string {
+  const text = texts[locale];
+  if (cancelReason !== null) return text.cancelled;
+  if (now >= endsAt) return text.finished;
+  if (startsAt && now < startsAt) return text.formatStart(formatTime(startsAt, locale));
+  return text.formatEnd(formatTime(endsAt, locale));
+}

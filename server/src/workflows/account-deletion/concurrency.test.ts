@@ -1,0 +1,107 @@
+import { eq, sql } from 'drizzle-orm';
+import { expect, it, vi } from 'vitest';
+import { createAddress } from '../../../dev/factories/addresses.ts';
+import { createGift, createRedemption } from '../../../dev/factories/gifts.ts';
+import { grantPoints } from '../../../dev/factories/ledger.ts';
+import { createPhoto } from '../../../dev/factories/photos.ts';
+import { createHeart, createSetup } from '../../../dev/factories/setups.ts';
+import { createMember } from '../../../dev/factories/users.ts';
+import { createTestApp } from '../../../test/test-app.ts';
+import { gifts } from '../../platform/database/schema/gifts.ts';
+import { hearts, setups } from '../../platform/database/schema/setups.ts';
+import { blocks, users } from '../../platform/database/schema/users.ts';
+import { lockUsers } from '../../platform/database/user-locks.ts';
+import { purgeRetainedData } from './purge-retained-data.ts';
+
+const { dependencies, database, guest, actAs } = await createTestApp();
+
+function waitForBlockedQueries(count) {
+  return vi.waitFor(
+    async () => {
+      const { rowCount } = await database.execute(
+        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
+      );
+      expect(rowCount).toBe(count);
+    },
+    { timeout: 10_000 }
+  );
+}
+
+/** Queues the requests, in order, behind the member's lock, and then releases it. */
+async function sendQueued(userId, requests) {
+  const responses = [];
+  await database.transaction(async transaction => {
+    await lockUsers(transaction, [userId]);
+    for (const sendRequest of requests) {
+      responses.push(sendRequest());
+      await waitForBlockedQueries(responses.length);
+    }
+  });
+  return (await Promise.all(responses)).map(response => response.status);
+}
+
+it('removes a heart that commits while the deletion waits for its lock', async () => {
+  const member = await createMember(dependencies);
+  const setup = await createSetup(dependencies);
+
+  const statuses = await sendQueued(member.id, [
+    () => actAs(member).put(`/setups/${setup.id}/heart`),
+    () => actAs(member).delete('/me'),
+  ]);
+
+  expect(statuses).toEqual([200, 204]);
+  expect(await database.select().from(setups)).toMatchObject([{ heartCount: 0 }]);
+  expect(await database.select().from(users).where(eq(users.id, setup.userId))).toMatchObject([
+    { receivedHeartCount: 0 },
+  ]);
+});
+
+it('stores no heart, block or redemption that was queued behind the deletion', async () => {
+  const member = await createMember(dependencies);
+  const setup = await createSetup(dependencies);
+  const [blocker, gift] = [await createMember(dependencies), await createGift(dependencies)];
+  const address = await createAddress(dependencies, { userId: member.id });
+  await grantPoints(dependencies, { userId: member.id, points: gift.cost });
+  const redemption = { id: address.id, giftId: gift.id, addressId: address.id, cost: gift.cost };
+
+  const statuses = await sendQueued(member.id, [
+    () => actAs(member).delete('/me'),
+    () => actAs(member).put(`/setups/${setup.id}/heart`),
+    () => actAs(blocker).put(`/blocks/${member.id}`),
+    () => actAs(member).post('/redemptions', redemption),
+    () => actAs(member).delete('/me'),
+  ]);
+
+  expect(statuses).toEqual([204, 401, 404, 401, 204]);
+  expect([await database.$count(hearts), await database.$count(blocks)]).toEqual([0, 0]);
+  expect(await database.select().from(gifts)).toMatchObject([{ stock: 5 }]);
+});
+
+it('deletes members who share hearts and gifts without a deadlock', async () => {
+  const members = await Promise.all([1, 2, 3, 4].map(() => createMember(dependencies)));
+  const sharedGifts = [await createGift(dependencies), await createGift(dependencies)];
+  for (const { id: userId } of members) {
+    const setup = await createSetup(dependencies, { userId });
+    for (const sender of members.filter(({ id }) => id !== userId)) {
+      await createHeart(dependencies, { userId: sender.id, setupId: setup.id });
+    }
+    for (const gift of sharedGifts.reverse()) {
+      await createRedemption(dependencies, { userId, giftId: gift.id });
+    }
+  }
+
+  const responses = await Promise.all(members.map(member => actAs(member).delete('/me')));
+
+  expect(responses.map(response => response.status)).toEqual([204, 204, 204, 204]);
+  expect(await database.select().from(gifts)).toMatchObject([{ stock: 5 }, { stock: 5 }]);
+});
+
+it('expires an upload that is stored after the deletion', async () => {
+  const member = await createMember(dependencies);
+  await actAs(member).delete('/me');
+  const photo = await createPhoto(dependencies, { ownerId: member.id });
+
+  await purgeRetainedData(dependencies);
+
+  expect((await guest.get(photo.url)).status).toBe(404);
+});
