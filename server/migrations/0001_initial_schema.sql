@@ -327,7 +327,9 @@ CREATE TABLE "reports" (
 CREATE TABLE "retained_emails" (
 	"email_hash" text NOT NULL,
 	"giveaway_id" uuid,
-	CONSTRAINT "retained_emails_emailHash_giveawayId_unique" UNIQUE NULLS NOT DISTINCT("email_hash","giveaway_id")
+	"suspended_user_id" uuid,
+	CONSTRAINT "retained_emails_emailHash_giveawayId_unique" UNIQUE NULLS NOT DISTINCT("email_hash","giveaway_id"),
+	CONSTRAINT "retained_emails_one_purpose" CHECK (num_nonnulls("retained_emails"."giveaway_id", "retained_emails"."suspended_user_id") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "gear_items" (
@@ -440,6 +442,7 @@ ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_quiz_id_quizzes_id_f
 ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_champion_id_users_id_fk" FOREIGN KEY ("champion_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "retained_emails" ADD CONSTRAINT "retained_emails_giveaway_id_giveaways_id_fk" FOREIGN KEY ("giveaway_id") REFERENCES "public"."giveaways"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "retained_emails" ADD CONSTRAINT "retained_emails_suspended_user_id_users_id_fk" FOREIGN KEY ("suspended_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gear_items" ADD CONSTRAINT "gear_items_setup_id_setups_id_fk" FOREIGN KEY ("setup_id") REFERENCES "public"."setups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hearts" ADD CONSTRAINT "hearts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hearts" ADD CONSTRAINT "hearts_setup_id_setups_id_fk" FOREIGN KEY ("setup_id") REFERENCES "public"."setups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

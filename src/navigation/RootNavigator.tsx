@@ -1,18 +1,16 @@
 import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useServices } from '@/services/services';
 import { useTheme } from '@/theme/useTheme';
+import { createLinkingOptions } from './linking';
 import { OverlayContext } from './RootLayout';
 import { RootStack } from './RootStack';
 
 const Navigation = createStaticNavigation(RootStack);
 
-const linking = {
-  enabled: true,
-  prefixes: ['deskglow://'],
-  config: { initialRouteName: 'Tabs' as const },
-};
-
 export function RootNavigator({ children }: { children: ReactNode }): ReactElement {
+  const { reminders } = useServices();
+  const linking = useMemo(() => createLinkingOptions(reminders), [reminders]);
   const { colors, isDark } = useTheme();
   const theme = useMemo<Theme>(
     () => ({

@@ -14,7 +14,9 @@ Notifications.setNotificationHandler({
     }),
 });
 
-function getPath(response: Notifications.NotificationResponse | null): string | null {
+/** Clears the response, which would otherwise reopen its screen when Android recreates the app. */
+function consumePath(response: Notifications.NotificationResponse | null): string | null {
+  Notifications.clearLastNotificationResponse();
   const path = response?.notification.request.content.data?.path;
   return typeof path === 'string' ? path : null;
 }
@@ -41,10 +43,10 @@ export const deviceReminderService: ReminderService = {
   },
   cancel: Notifications.cancelScheduledNotificationAsync,
   cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
-  getLaunchPath: () => getPath(Notifications.getLastNotificationResponse()),
+  getLaunchPath: () => consumePath(Notifications.getLastNotificationResponse()),
   onOpen(handler) {
     const subscription = Notifications.addNotificationResponseReceivedListener(response => {
-      const path = getPath(response);
+      const path = consumePath(response);
       if (path) handler(path);
     });
     return () => subscription.remove();

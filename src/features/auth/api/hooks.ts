@@ -55,15 +55,25 @@ export function useRegister(): UseMutationResult<Schemas['Account'], Error, stri
   });
 }
 
-/** Forgets the member on this device at once, also offline. */
+/** Removes the session, drafts and reminders from this device. The cache follows the session. */
+export function useClearLocalAccount(): () => Promise<void> {
+  const { tokenStorage, reminders } = useServices();
+  return async () => {
+    const session = getSession();
+    await clearSession(tokenStorage);
+    if (session) clearAccountValues(session.userId);
+    await reminders.cancelAll();
+  };
+}
+
+/** Signs out on this device at once, also offline. */
 export function useSignOut(): () => Promise<void> {
   const api = useApi();
-  const { tokenStorage } = useServices();
+  const clearLocalAccount = useClearLocalAccount();
   return async () => {
     const session = getSession();
     if (!session) return;
-    await clearSession(tokenStorage);
-    clearAccountValues(session.userId);
+    await clearLocalAccount();
     // A session that the server cannot be told about expires by itself.
     await api
       .post('/auth/sign-out', { body: { refreshToken: session.refreshToken } })

@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/states/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useNotificationSettings, useSaveNotificationSettings } from '../api/hooks';
+import { StreakReminderSwitch } from '../components/StreakReminderSwitch';
 
 const CATEGORIES: Schemas['AlertCategory'][] = [
   'entry_reviews',
@@ -56,10 +57,11 @@ export function NotificationSettingsScreen(): ReactElement {
         <Text color="textMuted">{t('settings.message')}</Text>
         <QueryBoundary
           query={useNotificationSettings()}
-          skeleton={<Skeleton className="h-48 rounded-card" />}
+          skeleton={<Skeleton className="h-80 rounded-card" />}
         >
           {settings => <AlertSwitches {...settings} />}
         </QueryBoundary>
+        <StreakReminderSwitch />
       </ScreenContent>
     </Screen>
   );
