@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { avatarColors } from '@/theme/colors';
 import { Text } from './Text';
+import { usePhotoSource } from './usePhotoSource';
 
 interface AvatarProps {
   member: Pick<Schemas['MemberSummary'], 'handle' | 'avatarUrl'>;
   size: number;
+  /** For staff screens that show a suspended member. */
+  requiresAuthorization?: boolean;
 }
 
 function getAvatarColor(handle: string): string | undefined {
@@ -15,29 +18,28 @@ function getAvatarColor(handle: string): string | undefined {
   return avatarColors[checksum % avatarColors.length];
 }
 
-export function Avatar({ member: { handle, avatarUrl }, size }: AvatarProps): ReactElement {
+/** The initial shows while the photo loads, and when there is none. */
+export function Avatar({
+  member: { handle, avatarUrl },
+  size,
+  requiresAuthorization,
+}: AvatarProps): ReactElement {
+  const sourceProps = usePhotoSource(avatarUrl, requiresAuthorization);
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size, backgroundColor: getAvatarColor(handle) }}
     >
-      {avatarUrl ? (
-        <Image
-          source={{ uri: avatarUrl }}
-          recyclingKey={avatarUrl}
-          style={{ width: size, height: size }}
-        />
-      ) : (
-        <Text
-          variant="heading"
-          color="onPrimary"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
-        >
-          {handle.charAt(0).toUpperCase()}
-        </Text>
-      )}
+      <Text
+        variant="heading"
+        color="onPrimary"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
+      >
+        {handle.charAt(0).toUpperCase()}
+      </Text>
+      {avatarUrl !== null && <Image {...sourceProps} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { ProfileScreen } from './screens/ProfileScreen';
 
 export const profileScreens = {
-  Profile: { screen: ProfileScreen },
+  Profile: { screen: ProfileScreen, linking: 'members/:userId' },
 };
