@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import { readDatabaseUrl } from '../src/platform/config.ts';
 import { createDatabase, type Database } from '../src/platform/database/client.ts';
-import { migrateDatabase } from '../src/platform/database/migrations.ts';
+import { migrateDatabase, migrationsFolder } from '../src/platform/database/migrations.ts';
 import { computeSha256 } from '../src/platform/hashing.ts';
 import { createLogger } from '../src/platform/logger.ts';
 
@@ -58,13 +58,9 @@ export function prepareDatabase(databaseName: string): Promise<void> {
 }
 
 /** The name contains a hash of the migrations, so that a stale template is never cloned. */
-async function getTemplateName(): Promise<string> {
-  const directory = new URL('../migrations/', import.meta.url);
-  const fileNames = (await readdir(directory)).filter(fileName => fileName.endsWith('.sql'));
-  const contents = await Promise.all(
-    fileNames.map(fileName => readFile(new URL(fileName, directory), 'utf8'))
-  );
-  return `deskglow_template_${computeSha256(contents.join()).slice(0, 12)}`;
+function getTemplateName(): string {
+  const migrations = readMigrationFiles({ migrationsFolder });
+  return `deskglow_template_${computeSha256(JSON.stringify(migrations)).slice(0, 12)}`;
 }
 
 export interface ScratchDatabase {
@@ -73,7 +69,7 @@ export interface ScratchDatabase {
 }
 
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
-  const templateName = await getTemplateName();
+  const templateName = getTemplateName();
   const name = `deskglow_scratch_${randomBytes(6).toString('hex')}`;
   await prepareDatabase(templateName);
   await withAdminClient(async client => {
