@@ -1,5 +1,5 @@
 import { BadgesScreen } from './screens/BadgesScreen';
 
 export const badgeScreens = {
-  Badges: { screen: BadgesScreen },
+  Badges: { screen: BadgesScreen, linking: 'badges' },
 };

@@ -1,5 +1,5 @@
 import { RankTitlesScreen } from './screens/RankTitlesScreen';
 
 export const rankScreens = {
-  RankTitles: { screen: RankTitlesScreen },
+  RankTitles: { screen: RankTitlesScreen, linking: 'rank-titles' },
 };

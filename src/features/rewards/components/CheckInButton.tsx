@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { playHaptic } from '@/components/haptics';
+import { showSuccessToast } from '@/components/toasts';
+import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
+import { useCheckIn } from '../api/hooks';
+import { type CheckInState, CYCLE_REWARDS, getCycleDayIndex } from '../checkInCycle';
+
+export function CheckInButton({ state }: { state: CheckInState }): ReactElement {
+  const { t } = useTranslation('rewards');
+  const runMemberAction = useMemberAction();
+  const { mutate, isPending } = useCheckIn();
+
+  function checkIn(): void {
+    mutate(undefined, {
+      onSuccess: ({ reward }) => {
+        playHaptic('success');
+        showSuccessToast(t('checkIn.success', { reward }));
+      },
+    });
+  }
+
+  return (
+    <Button
+      label={
+        state.hasCheckedInToday
+          ? t('checkIn.done')
+          : t('checkIn.action', { reward: CYCLE_REWARDS[getCycleDayIndex(state)] })
+      }
+      isDisabled={state.hasCheckedInToday}
+      isLoading={isPending}
+      requiresConnection
+      onPress={() => runMemberAction(checkIn)}
+    />
+  );
+}
