@@ -15,9 +15,9 @@ const TEXT_GAP_PX = 48;
 const MARGIN_PX = 96;
 
 const MAX_LABEL_WIDTH_RATIO = 0.6;
-const MAX_LABEL_HEIGHT_RATIO = 0.13;
-const SCRIM_HEIGHT_RATIO = 0.22;
-const SCRIM_MAX_ALPHA = 150;
+const MAX_LABEL_HEIGHT_RATIO = 0.11;
+const SCRIM_HEIGHT_RATIO = 0.18;
+const SCRIM_MAX_ALPHA = 125;
 
 /** The logo beside "Deskglow" and `handle`, with a margin to the right and below. */
 async function renderLabel(handle: string | null): Promise<Buffer> {

@@ -1,16 +1,18 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroScreen } from '@/components/layout/HeroScreen';
 import { ScreenFooter } from '@/components/layout/Screen';
 import { ShareButton } from '@/components/ShareButton';
 import { PaginatedList } from '@/components/states/PaginatedList';
 import { PhotoSkeleton } from '@/components/states/Skeleton';
+import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
+import { ReportSheet } from '@/features/moderation/components/ReportSheet';
 import { useContest, useContestEntries } from '../api/hooks';
 import { ContestOverview } from '../components/ContestOverview';
 import { EnterContestButton } from '../components/EnterContestButton';
-import { EntryTile } from '../components/EntryTile';
+import { PublicEntryTile } from '../components/PublicEntryTile';
 
 export function ContestDetailScreen({
   route,
@@ -18,6 +20,8 @@ export function ContestDetailScreen({
   const { t } = useTranslation('contests');
   const { contestId } = route.params;
   const entries = useContestEntries(contestId);
+  const runAsMember = useMemberAction();
+  const [reportedEntryId, setReportedEntryId] = useState<string | null>(null);
 
   return (
     <HeroScreen
@@ -33,7 +37,12 @@ export function ContestDetailScreen({
             query={entries}
             header={<ContestOverview contest={contest} />}
             columnCount={2}
-            renderItem={entry => <EntryTile entry={entry} />}
+            renderItem={entry => (
+              <PublicEntryTile
+                entry={entry}
+                onReport={() => runAsMember(() => setReportedEntryId(entry.id))}
+              />
+            )}
             skeleton={<PhotoSkeleton aspectClassName="aspect-[4/3]" />}
             empty={{
               icon: Camera,
@@ -45,6 +54,13 @@ export function ContestDetailScreen({
           <ScreenFooter>
             <EnterContestButton contest={contest} />
           </ScreenFooter>
+          {reportedEntryId !== null && (
+            <ReportSheet
+              targetType="entry"
+              targetId={reportedEntryId}
+              onClose={() => setReportedEntryId(null)}
+            />
+          )}
         </>
       )}
     </HeroScreen>

@@ -11,11 +11,11 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { RankCoin } from '@/components/RankCoin';
-import { RemotePhoto } from '@/components/RemotePhoto';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
 import { ClaimPrizeButton } from '@/features/deliveries/components/ClaimPrizeButton';
+import { ViewablePhoto } from '@/features/viewer/components/ViewablePhoto';
 import { EntryCode } from './EntryCode';
 
 const chipByStatus = {
@@ -33,23 +33,25 @@ export function OwnEntryCard({ entry }: { entry: Schemas['OwnEntry'] }): ReactEl
   return (
     <Card className="gap-2.5 p-3">
       <View className="flex-row items-center gap-3">
-        <Touchable
-          label={entry.contest.title}
-          onPress={() => navigation.navigate('ContestDetail', params)}
-        >
-          <RemotePhoto
-            photo={entry.photo}
-            size="thumbnail"
-            className="h-[78px] w-[104px] rounded-inner"
-          />
-        </Touchable>
+        <ViewablePhoto
+          title={entry.title}
+          photo={entry.photo}
+          size="thumbnail"
+          className="h-[78px] w-[104px] rounded-inner"
+        />
         <View className="flex-1 gap-0.5">
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {entry.title}
-          </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {entry.contest.title}
-          </Text>
+          <Touchable
+            label={`${entry.title}, ${entry.contest.title}`}
+            onPress={() => navigation.navigate('ContestDetail', params)}
+            className="min-h-11 justify-center gap-0.5"
+          >
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {entry.title}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
+              {entry.contest.title}
+            </Text>
+          </Touchable>
           <View className="mt-1 flex-row flex-wrap items-center justify-between gap-1.5">
             <Chip {...chipByStatus[entry.status]} label={t(`statuses.${entry.status}`)} />
             <EntryCode code={entry.code} />

@@ -7,9 +7,9 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { formatPhone } from '@/components/form/formatPhone';
-import { RemotePhoto } from '@/components/RemotePhoto';
 import { Text } from '@/components/Text';
 import { showSuccessToast } from '@/components/toasts';
+import { ViewablePhoto } from '@/features/viewer/components/ViewablePhoto';
 import { formatTimeAgo } from '@/i18n/format';
 import { useApproveEntry } from '../api/hooks';
 
@@ -26,7 +26,12 @@ export function PendingEntryCard({ entry, onReject }: PendingEntryCardProps): Re
 
   return (
     <Card className="gap-2 p-3">
-      <RemotePhoto photo={entry.photo} size="full" className="aspect-[4/3] rounded-inner" />
+      <ViewablePhoto
+        title={entry.title}
+        photo={entry.photo}
+        size="full"
+        className="aspect-[4/3] rounded-inner"
+      />
       <View className="flex-row items-center gap-3">
         <Text variant="subheading" className="flex-1">
           {entry.title}

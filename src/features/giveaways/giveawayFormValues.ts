@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { startOfHour } from 'date-fns/startOfHour';
+import { type AnyObjectSchema, date, object } from 'yup';
+import { limits } from '@/api/generated/limits';
+import { getServerTime } from '@/api/serverClock';
+import type { Schemas } from '@/api/types';
+import { requiredText } from '@/components/form/validators';
+import { requiredPhoto } from '@/features/photos/requiredPhoto';
+import { i18n } from '@/i18n/i18n';
+
+const DEFAULT_DURATION_DAYS = 7;
+
+export interface GiveawayFormValues {
+  imageUri: string;
+  title: string;
+  prize: string;
+  rulesMd: string;
+  endsAt: Date;
+}
+
+const descriptionSchema = object({
+  imageUri: requiredPhoto(),
+  title: requiredText(limits.GiveawayInput.title),
+  rulesMd: requiredText(limits.GiveawayInput.rulesMd),
+});
+
+const fullSchema = descriptionSchema.shape({
+  prize: requiredText(limits.GiveawayInput.prize),
+  endsAt: date().test(
+    'future',
+    () => i18n.t('giveaways:errors.draw_time_in_past'),
+    endsAt => endsAt !== undefined && endsAt.getTime() > getServerTime()
+  ),
+});
+
+/** The first ticket fixes the prize and the deadline, so the form no longer has those fields. */
+export function getGiveawaySchema(hasTickets: boolean): AnyObjectSchema {
+  return hasTickets ? descriptionSchema : fullSchema;
+}
+
+export function getInitialGiveawayValues(
+  giveaway: Schemas['GiveawayDetail'] | undefined
+): GiveawayFormValues {
+  if (!giveaway) {
+    const endsAt = startOfHour(addDays(getServerTime(), DEFAULT_DURATION_DAYS));
+    return { imageUri: '', title: '', prize: '', rulesMd: '', endsAt };
+  }
+  const { image, title, prize, rulesMd, endsAt } = giveaway;
+  return { imageUri: image.url, title, prize, rulesMd, endsAt: new Date(endsAt) };
+}
