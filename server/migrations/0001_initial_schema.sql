@@ -498,4 +498,16 @@ CREATE INDEX "setups_gear_count_id_index" ON "setups" USING btree ("gear_count",
 CREATE INDEX "setups_search_text_index" ON "setups" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "users_points_board_index" ON "users" USING btree ((-"points"),"sequence_number") WHERE "users"."is_ranked";--> statement-breakpoint
-CREATE INDEX "users_hearts_board_index" ON "users" USING btree ((-"received_heart_count"),"sequence_number") WHERE "users"."is_ranked";
+CREATE INDEX "users_hearts_board_index" ON "users" USING btree ((-"received_heart_count"),"sequence_number") WHERE "users"."is_ranked";--> statement-breakpoint
+CREATE VIEW "public"."deliveries" AS (
+  select id, user_id, source::text, source_id, source_title, name, null::text as image_id,
+    null::integer as cost, status::text, status = 'requested' as is_pending, address, tracking_code,
+    cancel_reason, claim_deadline, awarded_at as created_at,
+    coalesce(claimed_at, awarded_at) as requested_at
+  from prizes
+  union all
+  select redemptions.id, user_id, 'gift', null, null, gifts.name, gifts.image_id,
+    redemptions.cost, status::text, status = 'requested', address, tracking_code,
+    cancel_reason, null, created_at, created_at
+  from redemptions join gifts on gifts.id = redemptions.gift_id
+);
