@@ -1,6 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
+import englishTexts from './assets/locales/en.json';
 
 const BRAND_COLOR = '#D0F205';
+const APP_ID = 'app.deskglow';
+const FONT_DIRECTORY = './node_modules/@expo-google-fonts/be-vietnam-pro';
+
+const WIDGET_NAME = 'DeskglowWidget';
+// Neither widget plugin can translate the text in the system's widget picker.
+const WIDGET_DESCRIPTION = 'Điểm và cuộc thi · Points and contests';
+
+// The app never reads the photo library, but App Store validation requires this text of every
+// binary that links the Photos framework.
+const photosPermission = englishTexts.ios.NSPhotoLibraryUsageDescription;
 
 const config: ExpoConfig = {
   name: 'Deskglow',
@@ -11,9 +22,20 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.deskglow', config: { usesNonExemptEncryption: false } },
+  locales: { en: './assets/locales/en.json', vi: './assets/locales/vi.json' },
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
-    package: 'app.deskglow',
+    package: APP_ID,
+    // A backup would copy the session, the cached addresses and the entry draft off the device.
+    allowBackup: false,
+    // Libraries and the template request these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -31,9 +53,54 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Deskglow uses the camera to photograph your desk.',
-        photosPermission: 'Deskglow uses the photos that you choose for your entries and setups.',
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        photosPermission,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-media-library',
+      {
+        photosPermission,
+        savePhotosPermission: englishTexts.ios.NSPhotoLibraryAddUsageDescription,
+        granularPermissions: [],
+      },
+    ],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widget`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            displayName: 'Deskglow',
+            description: WIDGET_DESCRIPTION,
+            ios: { supportedFamilies: ['systemLarge'], contentMarginsDisabled: true },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: ['400Regular', '600SemiBold', '700Bold', '800ExtraBold'].map(
+          weight => `${FONT_DIRECTORY}/${weight}/BeVietnamPro_${weight}.ttf`
+        ),
+        widgets: [
+          {
+            name: WIDGET_NAME,
+            label: 'Deskglow',
+            description: WIDGET_DESCRIPTION,
+            minWidth: '250dp',
+            minHeight: '250dp',
+            targetCellWidth: 4,
+            targetCellHeight: 3,
+            resizeMode: 'horizontal|vertical',
+            // The shortest period that Android allows. Each update picks the current entry.
+            updatePeriodMillis: 30 * 60 * 1000,
+          },
+        ],
       },
     ],
     [

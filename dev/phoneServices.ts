@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { registerWidgetTask } from '@/services/device/widget';
 import type { Services } from '@/services/services';
 import { getDevelopmentApiUrl } from './apiUrl';
 import { createFakePushService } from './fakePushService';
@@ -9,6 +10,7 @@ import { createFakePushService } from './fakePushService';
 const [metroHostname = 'localhost'] = Constants.expoConfig?.hostUri?.split(':') ?? [];
 const push = createFakePushService();
 
+registerWidgetTask();
 void registerDevMenuItems([{ name: 'Emit a test notification', callback: push.emitNotification }]);
 
 export const phoneServices: Services = {
