@@ -4,9 +4,8 @@ export const MAX_EXCERPT_LENGTH = 300;
 export function createExcerpt(text: string): string {
   const codePoints = [
     ...text
-      .replaceAll('\0', '')
       .split(/[\r\n]+/)
-      .map(line => line.replace(/\s+/g, ' ').trim())
+      .map(line => line.replace(/[\s\p{Cc}]+/gu, ' ').trim())
       .filter(line => line !== '')
       .join('\n')
       .normalize('NFC'),
