@@ -12,8 +12,8 @@ import type { GearSuggestionQuery } from './schemas.ts';
 
 const MAX_SUGGESTION_COUNT = 8;
 // These three bound the work, however many gear items match a short prefix.
-const MAX_CANDIDATE_COUNT = 200;
-const MAX_COUNTED_USE_COUNT = 100;
+const POPULARITY_SAMPLE_SIZE = 4000;
+const MAX_ALPHABETICAL_COUNT = 40;
 const SPELLING_SAMPLE_SIZE = 5;
 
 const MAX_CODE_POINT = '\u{10FFFF}';
@@ -28,24 +28,25 @@ export async function listGearSuggestions(
     ? [gearItems.model, gearItems.productKey, toProductKey(brand, prefix)]
     : [gearItems.brand, gearItems.brandKey, toGearKey(prefix)];
   // The ~<~ operators compare bytes, as the text_pattern_ops indexes do.
-  const firstInRange = sql`${key} ~<~ (${keyPrefix} || ${MAX_CODE_POINT}) order by ${key} using ~<~ limit 1`;
+  const keyLimit = sql`(${keyPrefix} || ${MAX_CODE_POINT})`;
+  const firstInRange = sql`${key} ~<~ ${keyLimit} order by ${key} using ~<~ limit 1`;
 
-  // `candidates` is a loose index scan: one descent per distinct key.
+  // Setup ids are random, so the first rows by id are a uniform sample. `alphabetical` adds the
+  // rare keys that the sample misses, by a loose index scan: one descent per distinct key.
   const { rows } = await database.execute<{ name: string }>(sql`
-    with recursive candidates (key) as (
+    with recursive alphabetical (key) as (
       (select ${key} from ${gearItems} where ${key} ~>=~ ${keyPrefix} and ${firstInRange})
       union all
-      select (select ${key} from ${gearItems} where ${key} ~>~ candidates.key and ${firstInRange})
-      from candidates where candidates.key is not null
+      select (select ${key} from ${gearItems} where ${key} ~>~ alphabetical.key and ${firstInRange})
+      from alphabetical where alphabetical.key is not null
     ), ranked as (
-      select key, (
-        select count(*) from (
-          select from ${gearItems} where ${key} = candidate.key
-          order by ${gearItems.setupId} limit ${MAX_COUNTED_USE_COUNT}
-        ) uses
-      ) as use_count
-      from (select key from candidates where key is not null limit ${MAX_CANDIDATE_COUNT}) candidate
-      order by use_count desc, key
+      select key, sum(weight) as use_count from (
+        (select ${key} as key, 1 as weight from ${gearItems} order by ${gearItems.setupId} limit ${POPULARITY_SAMPLE_SIZE})
+        union all
+        (select key, 0 from alphabetical limit ${MAX_ALPHABETICAL_COUNT})
+      ) candidates
+      where key ~>=~ ${keyPrefix} and key ~<~ ${keyLimit}
+      group by key order by use_count desc, key
     )
     select spelling.name from ranked, lateral (
       select mode() within group (order by name) as name from (
