@@ -28,7 +28,7 @@ export function DraftPhotoTile({
   onRetry,
   onRemove,
 }: DraftPhotoTileProps): ReactElement {
-  const { t } = useTranslation(['setups', 'common', 'photos']);
+  const { t } = useTranslation(['setups', 'common']);
   const position = index + 1;
   const hasFailed = uploadState !== undefined && 'error' in uploadState;
 
@@ -37,7 +37,7 @@ export function DraftPhotoTile({
       <Image source={{ uri: photo.previewUri }} style={StyleSheet.absoluteFill} />
       {uploadState && 'progress' in uploadState && (
         <View className="absolute inset-0 justify-center bg-overlay px-3.5">
-          <ProgressBar isOnDark fraction={uploadState.progress} label={t('photos:uploading')} />
+          <ProgressBar isOnDark fraction={uploadState.progress} label={t('photos.sending', { position })} />
         </View>
       )}
       {hasFailed ? (
