@@ -16,7 +16,7 @@ export function EntryCaption({ entry }: EntryProps): ReactElement {
       <Text variant="label" numberOfLines={1}>
         {entry.title}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={1}>
+      <Text variant="caption" color="textMuted" numberOfLines={1} className="pr-6">
         @{entry.member.handle}
       </Text>
     </View>

@@ -42,9 +42,9 @@ export function PublicEntryTile({ entry, onReport }: PublicEntryTileProps): Reac
           <Touchable
             label={`${t('actions.report')}: ${title}`}
             onPress={onReport}
-            className="-mr-2 size-11 items-center justify-center"
+            className="absolute bottom-0 right-0 size-11 items-end justify-end p-1"
           >
-            <Icon icon={Flag} size={16} color="textMuted" />
+            <Icon icon={Flag} size={14} color="textMuted" />
           </Touchable>
         )}
       </View>

@@ -31,7 +31,7 @@ export function GiveawayList({ renderGiveaway }: GiveawayListProps): ReactElemen
         key={listState}
         query={useGiveaways(listState)}
         renderItem={renderGiveaway}
-        skeleton={isOpenList ? <PhotoSkeleton aspectClassName="aspect-video" /> : <RowSkeleton />}
+        skeleton={isOpenList ? <PhotoSkeleton aspectClassName="aspect-[3/2]" /> : <RowSkeleton />}
         empty={{
           icon: Ticket,
           title: t(`lists.${listState}.emptyTitle`),

@@ -28,7 +28,7 @@ export function OpenGiveawayCard({
       onPress={() => navigation.navigate('GiveawayDetail', { giveawayId: giveaway.id })}
       className={CARD_CLASS_NAME}
     >
-      <RemotePhoto photo={giveaway.image} size="full" className="aspect-video">
+      <RemotePhoto photo={giveaway.image} size="full" className="aspect-[3/2]">
         <View className="flex-row justify-between gap-2 p-3">
           {ownTicketCount > 0 ? (
             <Chip

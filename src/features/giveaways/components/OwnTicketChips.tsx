@@ -6,7 +6,7 @@ import type { Schemas } from '@/api/types';
 import { Chip } from '@/components/Chip';
 
 export function OwnTicketChips({
-  giveaway: { status, ownTicketIndexes, winnerTicketIndex },
+  giveaway: { ownTicketIndexes, winnerTicketIndex },
 }: {
   giveaway: Schemas['GiveawaySummary'];
 }): ReactElement | null {
@@ -15,7 +15,7 @@ export function OwnTicketChips({
   return (
     <View
       accessible
-      aria-label={`${t('ownTickets')}: ${ownTicketIndexes.join(', ')}`}
+      aria-label={t('ownTicketList', { indexes: ownTicketIndexes.join(', ') })}
       className="flex-row flex-wrap gap-1.5"
     >
       {ownTicketIndexes.map(index => (
@@ -23,7 +23,7 @@ export function OwnTicketChips({
           key={index}
           icon={Ticket}
           label={`#${index}`}
-          tone={status === 'open' || index === winnerTicketIndex ? 'primary' : 'neutral'}
+          tone={index === winnerTicketIndex ? 'primary' : 'neutral'}
         />
       ))}
     </View>

@@ -16,6 +16,7 @@ import { GiveawayCaption } from './GiveawayCaption';
 import { GiveawayReference } from './GiveawayReference';
 import { JoinFooter } from './JoinFooter';
 import { OwnTicketChips } from './OwnTicketChips';
+import { OwnTicketSlots } from './OwnTicketSlots';
 import { PrizeLine } from './PrizeLine';
 
 interface GiveawayProps {
@@ -41,7 +42,7 @@ export function UndrawnGiveaway({ giveaway }: GiveawayProps): ReactElement {
   return (
     <>
       <ScreenContent>
-        <RemotePhoto photo={giveaway.image} size="full" className="aspect-[16/10] rounded-photo" />
+        <RemotePhoto photo={giveaway.image} size="full" className="aspect-[4/3] rounded-photo" />
         <View className="gap-1">
           <Text variant="heading" role="heading">
             {giveaway.title}
@@ -60,7 +61,11 @@ export function UndrawnGiveaway({ giveaway }: GiveawayProps): ReactElement {
                 </Text>
               }
             >
-              <OwnTicketChips giveaway={giveaway} />
+              {status === 'open' ? (
+                <OwnTicketSlots giveaway={giveaway} />
+              ) : (
+                <OwnTicketChips giveaway={giveaway} />
+              )}
             </Section>
           )}
           {status === 'open' && (

@@ -13,7 +13,7 @@ import { UndrawnGiveaway } from '../components/UndrawnGiveaway';
 
 const skeleton = (
   <View className="gap-3 px-4 pt-1">
-    <PhotoSkeleton aspectClassName="aspect-[16/10]" />
+    <PhotoSkeleton aspectClassName="aspect-[4/3]" />
     <RowSkeleton />
     <RowSkeleton />
     <RowSkeleton />

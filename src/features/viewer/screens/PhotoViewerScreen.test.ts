@@ -40,6 +40,23 @@ it('reports a failed download', async () => {
   expect(await screen.findByText(/^The photo wasn’t saved/)).toBeOnTheScreen();
 });
 
+it('saves the photo chosen with the arrows', async () => {
+  const photoLibrary = createFakePhotoLibrary();
+  const { id, photos } = await server.runFactory('createSetup', {
+    demoPhotos: ['gift-mouse', 'gift-keyboard'],
+  });
+  await renderApp(server, { link: `setups/${id}`, services: { photoLibrary } });
+  await pressButton(/1 of 2/);
+  await screen.findByText('1 / 2');
+
+  await pressButton('Next photo');
+  await screen.findByText('2 / 2');
+  await pressButton('Save to Photos');
+
+  await screen.findByText('Saved to your photos');
+  expect(photoLibrary.savedUrls).toEqual([photos[1].watermarkedUrl]);
+});
+
 it('returns to the contest when closed', async () => {
   await openEntryPhoto();
 
