@@ -100,7 +100,7 @@ export async function seedGiveaways({ dependencies, now, userIds }: SeedContext)
 
     for (const [index, handle] of handles.entries()) {
       clock.set(addMinutes(openedAt, 50 * (index + 1)));
-      await seedTickets(dependencies, id, userIds[handle], index % 2 === 0);
+      await seedTickets(dependencies, id, userIds[handle], endsAt < now || index % 2 === 1);
     }
 
     if (cancelReason) {
