@@ -62,9 +62,7 @@ export function BlockedMembersScreen(): ReactElement {
           <Card className="flex-row items-center gap-3 p-3">
             <Avatar member={member} size={44} />
             <View className="flex-1">
-              <Text variant="bodyStrong" numberOfLines={1}>
-                @{member.handle}
-              </Text>
+              <Text variant="bodyStrong">@{member.handle}</Text>
               <Text variant="caption" color="textMuted">
                 {t('blocked.since', { date: formatDate(member.blockedAt) })}
               </Text>

@@ -28,7 +28,7 @@ export function AvatarEditor({ member }: { member: Schemas['MemberSummary'] }): 
   const { t } = useTranslation(['profile', 'common']);
   const { colors } = useTheme();
   const runMemberAction = useMemberAction();
-  const setAvatar = useSetAvatar();
+  const setAvatar = useSetAvatar(member.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 

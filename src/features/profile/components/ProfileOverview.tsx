@@ -47,7 +47,7 @@ export function ProfileOverview({ profile, isOwn, onBlock }: ProfileOverviewProp
           )}
         </View>
         <View>
-          <View className="flex-row flex-wrap items-center gap-x-2">
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <Text variant="heading" role="heading" className="shrink">
               @{profile.handle}
             </Text>
@@ -57,7 +57,7 @@ export function ProfileOverview({ profile, isOwn, onBlock }: ProfileOverviewProp
               <RankTitleChip points={profile.points} />
             )}
           </View>
-          <Text variant="caption" color="textMuted" className="mb-1 mt-0.5">
+          <Text variant="caption" color="textMuted" className="my-1">
             {t('memberSince', { month: formatWithPattern(profile.createdAt, t('monthPattern')) })}
           </Text>
         </View>
