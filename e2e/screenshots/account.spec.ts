@@ -29,7 +29,7 @@ captureScreens(
     await page.reload();
     await page.getByText(t('account:suspended')).waitFor();
     await capture('me-suspended');
-    // The other screens' lists of suspended members must not show this account.
+    // Keeps this account out of the staff list of suspended members.
     await callServer('DELETE', '/me', undefined, session);
   }
 );

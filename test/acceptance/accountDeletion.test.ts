@@ -22,7 +22,7 @@ it('12: gives a new empty account after deletion, and removes the setup from the
   await server.runFactory('createSetup', { title: 'All-white corner' });
   await server.runFactory('createAddress', { userId: member.id });
   const { tokenStorage } = await renderApp(server, { user: member, link: 'gallery' });
-  await screen.findByRole('button', { name: /Walnut and brass/ });
+  await screen.findByText('Walnut and brass');
 
   await pressTab('Me');
   await pressButton('Delete account');
@@ -40,6 +40,6 @@ it('12: gives a new empty account after deletion, and removes the setup from the
     addressCount: 0,
   });
   await pressTab('Gallery');
-  await screen.findByRole('button', { name: /All-white corner/ });
-  expect(screen.queryByRole('button', { name: /Walnut and brass/ })).not.toBeOnTheScreen();
+  await screen.findByText('All-white corner');
+  expect(screen.queryByText('Walnut and brass')).not.toBeOnTheScreen();
 });

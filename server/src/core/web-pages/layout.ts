@@ -26,7 +26,7 @@ const FOOTER_LINKS = [
 const PAGE_HEADERS = {
   // The pages show members' text and need no script.
   'Content-Security-Policy':
-    "default-src 'none'; img-src *; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
+    "default-src 'none'; img-src *; font-src 'self'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'",
   // A cache would keep serving content after it is hidden or deleted.
   'Cache-Control': 'no-store',
 };

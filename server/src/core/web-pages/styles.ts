@@ -1,5 +1,8 @@
+import { FONT_PATH } from './font.ts';
+
 /** The app's tokens and shapes, for the server's HTML pages. */
 export const STYLES = `
+  @font-face { font-family: 'Be Vietnam Pro'; font-weight: 600 800; font-display: swap; src: url(${FONT_PATH}); }
   :root {
     color-scheme: light dark;
     --background: #fff; --surface: #fff; --surface-muted: #f5f5f5; --border: #e9e9e9;
@@ -19,7 +22,7 @@ export const STYLES = `
   body {
     display: flex; flex-direction: column; gap: 1rem; min-height: 100vh; max-width: 40rem;
     margin: 0 auto; padding: 0.5rem 1rem; background: var(--background); color: var(--text);
-    font: 0.9375rem/1.55 'Be Vietnam Pro', system-ui, sans-serif; overflow-wrap: anywhere;
+    font: 0.9375rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere;
   }
   header { display: flex; align-items: center; gap: 0.625rem; font-size: 1.125rem; font-weight: 800; }
   header a { margin-left: auto; font-size: 0.875rem; font-weight: 600; }
@@ -58,4 +61,5 @@ export const STYLES = `
   .error { padding: 0.625rem 0.75rem; border-radius: 8px; background: var(--danger-muted); color: var(--text); }
   .status { display: flex; flex-direction: column; align-items: center; gap: 0.75rem; margin: auto 0; padding: 0 1rem 4rem; text-align: center; }
   .status svg { width: 5.5rem; height: 5.5rem; margin-bottom: 0.5rem; }
+  header, h1, h2, label, strong, .button, .chip { font-family: 'Be Vietnam Pro', system-ui, sans-serif; }
 `;

@@ -1,3 +1,5 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
 import type { Locale } from '../../platform/locale.ts';
 import { texts } from './texts.ts';
 
@@ -9,15 +11,7 @@ interface Schedule {
 
 /** In Vietnam time, with its offset: the server does not know the visitor's time zone. */
 function formatTime(time: Date, locale: Locale): string {
-  return time.toLocaleString(locale, {
-    timeZone: 'Asia/Ho_Chi_Minh',
-    timeZoneName: 'shortOffset',
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
+  return `${format(time, texts[locale].timePattern, { in: tz('Asia/Ho_Chi_Minh') })} (GMT+7)`;
 }
 
 export function describeSchedule(

@@ -35,6 +35,12 @@ it.each([
   expect((await sendRequest(imageUrl)).headers.get('Content-Type')).toBe('image/jpeg');
 });
 
+it('serves the font that the pages refer to', async () => {
+  const [, fontPath] = /src: url\((.+?)\)/.exec((await getPage('unknown')).html);
+
+  expect((await sendRequest(fontPath)).headers.get('Content-Type')).toBe('font/ttf');
+});
+
 it('escapes the text of members', async () => {
   const text = '"><b>bold</b>';
   const { id } = await createSetup(dependencies, { title: text, gearItems: [{ model: text }] });
@@ -54,7 +60,7 @@ it('follows the browser language, unless the link names one', async () => {
 
 it('shows the deadline in Vietnam time, and then that it has passed', async () => {
   const { id, endsAt } = await createContest(dependencies);
-  expect((await getPage(`contests/${id}`)).html).toMatch(/Closes Jan 18.+10:00 GMT\+7/);
+  expect((await getPage(`contests/${id}`)).html).toContain('Closes 18 Jan, 10:00 (GMT+7)');
 
   clock.set(endsAt);
   expect((await getPage(`contests/${id}`)).html).toContain('Finished');

@@ -1,3 +1,4 @@
+import { FONT_PATH, sendFont } from '../../core/web-pages/font.ts';
 import { getPageLocale, sendPage } from '../../core/web-pages/layout.ts';
 import { createRouter } from '../../platform/http/router.ts';
 import { Id } from '../../platform/http/schemas.ts';
@@ -11,6 +12,8 @@ const findersByCollection = {
 };
 
 export const sharePageRoutes = createRouter();
+
+sharePageRoutes.get(FONT_PATH, sendFont);
 
 for (const [collection, findContent] of Object.entries(findersByCollection)) {
   sharePageRoutes.get(`/share/${collection}/:id`, async (context, next) => {

@@ -1,5 +1,6 @@
 const vi = {
   openGraphLocale: 'vi_VN',
+  timePattern: 'HH:mm, dd/MM',
   openInApp: 'Mở trong Deskglow',
   appHint: 'Bạn cần cài ứng dụng Deskglow trên điện thoại để mở liên kết này.',
   notFoundTitle: 'Không tìm thấy nội dung',
@@ -33,6 +34,7 @@ const vi = {
 
 const en: typeof vi = {
   openGraphLocale: 'en_US',
+  timePattern: 'd MMM, HH:mm',
   openInApp: 'Open in Deskglow',
   appHint: 'This link needs the Deskglow app on your phone.',
   notFoundTitle: 'Nothing here',
