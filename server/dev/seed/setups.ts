@@ -30,10 +30,10 @@ export async function seedSetups({ dependencies, now, userIds }: SeedContext): P
       }),
     });
 
-    // Each setup starts at another member, so that everyone has hearted some and not others.
+    // The senders rotate, and the test login leaves most setups without a heart.
     const senders = [...memberHandles, ...memberHandles]
       .slice((setupIndex * 4) % memberHandles.length)
-      .filter(handle => handle !== ownerHandle)
+      .filter(handle => handle !== ownerHandle && (handle !== 'linh_ng' || setupIndex % 3 === 0))
       .slice(0, heartCount);
     for (const [heartIndex, handle] of senders.entries()) {
       dependencies.clock.set(subDays(now, Math.ceil(ageInDays * (1 - heartIndex / heartCount))));

@@ -84,7 +84,7 @@ export function processImage(content: Buffer): Promise<ProcessedImage> {
     return {
       fullSize: await image.clone().jpeg({ quality: 84 }).toBuffer(),
       thumbnail: await resizeToFit(image.clone(), THUMBNAIL_SIZE_PX)
-        .webp({ quality: 72, effort: 2 })
+        .webp({ quality: 66, effort: 4 })
         .toBuffer(),
       thumbhash: await createThumbhash(image.clone()),
       width,

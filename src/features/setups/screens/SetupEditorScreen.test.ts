@@ -13,12 +13,12 @@ beforeEach(async () => {
 });
 
 /** The width of each photo identifies it in the saved setup. */
-async function fillNewSetup(photoWidths = [800]) {
+async function fillNewSetup(photoWidths = [800], services = {}) {
   const pickFromLibrary = () => Promise.all(photoWidths.map(width => createPhotoUri(width)));
   await renderApp(server, {
     user: member,
     link: 'me/setups',
-    services: { photoPicker: createFakePhotoPicker({ pickFromLibrary }) },
+    services: { ...services, photoPicker: createFakePhotoPicker({ pickFromLibrary }) },
   });
   await pressButton('Build my setup');
   await fillField('Title', 'Góc nhỏ');
@@ -116,4 +116,13 @@ it('returns to the empty list after deleting an edited setup', async () => {
   await pressButton('Delete for good');
 
   expect(await screen.findByText('No setups yet — build yours')).toBeOnTheScreen();
+});
+
+it('asks before closing while a save waits for an upload', async () => {
+  await fillNewSetup([800], { createUploadPart: () => new Promise(() => undefined) });
+  await pressButton('Save');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -11,6 +11,14 @@ import { Touchable } from '@/components/Touchable';
 import type { UploadState } from '../../hooks/usePhotoUploads';
 import type { DraftPhoto } from '../../setupFormValues';
 
+export const DRAG_ACTIVATION_DELAY_MS = 250;
+
+/** Keeps the bar recognizable while the upload waits in the queue. */
+const MIN_VISIBLE_PROGRESS = 0.08;
+
+// With a long-press handler, releasing a dragged tile does not also press it.
+const dragProps = { delayLongPress: DRAG_ACTIVATION_DELAY_MS, onLongPress: () => undefined };
+
 interface DraftPhotoTileProps {
   photo: DraftPhoto;
   index: number;
@@ -37,13 +45,18 @@ export function DraftPhotoTile({
       <Image source={{ uri: photo.previewUri }} style={StyleSheet.absoluteFill} />
       {uploadState && 'progress' in uploadState && (
         <View className="absolute inset-0 justify-center bg-overlay px-3.5">
-          <ProgressBar isOnDark fraction={uploadState.progress} label={t('photos.sending', { position })} />
+          <ProgressBar
+            isOnDark
+            fraction={Math.max(uploadState.progress, MIN_VISIBLE_PROGRESS)}
+            label={t('photos.sending', { position })}
+          />
         </View>
       )}
       {hasFailed ? (
         <Touchable
           label={t('photos.retry', { position })}
           onPress={onRetry}
+          {...dragProps}
           className="flex-1 items-center justify-center gap-1 rounded-card border-2 border-danger bg-overlay pt-3"
         >
           <Icon icon={RotateCw} color="onDark" />
@@ -55,6 +68,7 @@ export function DraftPhotoTile({
         <Touchable
           label={t('photos.name', { position })}
           onPress={onPress}
+          {...dragProps}
           className="flex-1 items-start justify-end p-1.5"
         >
           {index === 0 && (
@@ -69,6 +83,7 @@ export function DraftPhotoTile({
       <Touchable
         label={t('photos.remove', { position })}
         onPress={onRemove}
+        {...dragProps}
         className="absolute right-0 top-0 size-11 items-end p-1.5"
       >
         <View className="size-6 items-center justify-center rounded-full bg-overlay">

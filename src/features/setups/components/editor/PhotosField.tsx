@@ -12,7 +12,7 @@ import { useServices } from '@/services/services';
 import type { PhotoUploads } from '../../hooks/usePhotoUploads';
 import type { DraftPhoto, SetupFormValues } from '../../setupFormValues';
 import { AddPhotosTile } from './AddPhotosTile';
-import { DraftPhotoTile } from './DraftPhotoTile';
+import { DraftPhotoTile, DRAG_ACTIVATION_DELAY_MS } from './DraftPhotoTile';
 import { MovePhotoSheet } from './MovePhotoSheet';
 
 const MAX_PHOTO_COUNT = limits.SetupInput.photoUrls;
@@ -89,6 +89,7 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
     >
       <Sortable.Grid<GridItem>
         customHandle
+        dragActivationDelay={DRAG_ACTIVATION_DELAY_MS}
         columns={3}
         columnGap={8}
         rowGap={8}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { hasErrorCode } from '@/api/ApiError';
 import { limits } from '@/api/generated/limits';
 import type { Schemas } from '@/api/types';
+import { DiscardPrompt } from '@/components/form/DiscardPrompt';
 import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
@@ -60,6 +61,7 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
 
   const form = useForm({ initialValues, schema: setupSchema, onSubmit: submitSetup });
   const isDeleting = deleteSetup.isPending || deleteSetup.isSuccess;
+  const isAwaitingUploads = form.isSubmitting && !saveSetup.isPending && !saveSetup.isSuccess;
 
   return (
     <FormBody form={form} submitLabel={t('common:actions.save')} keepsDraft={isDeleting}>
@@ -86,6 +88,8 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
           />
         )}
       </View>
+      {/* Closing the editor cancels the queued uploads, and the save with them. */}
+      <DiscardPrompt hasUnsavedEdits={isAwaitingUploads} />
     </FormBody>
   );
 }
