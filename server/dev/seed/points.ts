@@ -7,6 +7,7 @@ import { adjustWallet } from '../../src/features/wallet/adjust-wallet.ts';
 import { ledgerEntries, missionEvents } from '../../src/platform/database/schema/points.ts';
 import { users } from '../../src/platform/database/schema/users.ts';
 import { getPeriod, type Period } from '../../src/platform/vietnam-time.ts';
+import { createActivity } from '../factories/points.ts';
 import type { SeedContext, SeedHandle } from './members.ts';
 
 interface Habit {
@@ -138,6 +139,10 @@ export async function seedPoints(context: SeedContext): Promise<void> {
 
   dependencies.clock.set(subHours(now, 24));
   await Promise.all(habits.map(({ handle }) => checkIn(dependencies, userIds[handle])));
+
+  dependencies.clock.set(now);
+  await createActivity(dependencies, { userId: userIds.linh_ng, type: 'heart_sent' });
+  await createActivity(dependencies, { userId: userIds.linh_ng, type: 'heart_sent' });
 
   dependencies.clock.set(subHours(now, 50));
   await adjustWallet(dependencies, userIds.mod_ha, {

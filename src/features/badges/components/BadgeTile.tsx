@@ -25,7 +25,7 @@ export function BadgeTile({ badge, onPress }: BadgeTileProps): ReactElement {
       className="w-1/3 items-center gap-1 px-1"
     >
       <BadgeCoin badge={badge} size={84} />
-      <Text variant="label" className="mt-1 text-center">
+      <Text variant="label" className="mt-1 grow text-center">
         {name}
       </Text>
       {!earnedAt && (

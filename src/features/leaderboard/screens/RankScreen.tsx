@@ -28,7 +28,7 @@ export function RankScreen(): ReactElement {
           icon={Award}
           variant="filled"
           label={t('badges:title')}
-          onPress={() => navigation.navigate('Badges', {})}
+          onPress={() => navigation.navigate('Badges')}
         />
       </TabHeader>
       <SegmentedControl

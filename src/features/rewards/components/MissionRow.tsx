@@ -43,7 +43,7 @@ export function MissionRow({ mission }: { mission: Schemas['Mission'] }): ReactE
           <View className="flex-1">
             <ProgressBar fraction={progress / target} label={name} />
           </View>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" className="min-w-24 text-right">
             {status}
           </Text>
         </View>

@@ -3,19 +3,23 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type CheckInState, CYCLE_REWARDS, getCycleDayIndex } from '../checkInCycle';
 
 const DAY_CLASS_NAME = 'size-[34px] items-center justify-center rounded-full';
 
-/** Reanimated skips it under the reduced-motion setting. */
-const popIn = ZoomIn.springify().damping(40);
+const popIn = {
+  animationName: { from: { transform: [{ scale: 0.2 }] } },
+  animationDuration: 450,
+  animationTimingFunction: cubicBezier(0.3, 1.9, 0.6, 1),
+} as const;
 
 function CompletedDay({ isToday }: { isToday: boolean }): ReactElement {
+  const prefersReducedMotion = useReducedMotion();
   return (
-    <Animated.View entering={popIn}>
+    <Animated.View style={isToday && !prefersReducedMotion ? popIn : undefined}>
       <View className={clsx(DAY_CLASS_NAME, isToday ? 'bg-primary' : 'bg-on-dark-fill')}>
         <Icon icon={Check} size={16} strokeWidth={3} color={isToday ? 'onPrimary' : 'primary'} />
       </View>
@@ -55,16 +59,13 @@ export function StreakStrip({ state }: { state: CheckInState }): ReactElement {
       aria-label={t('checkIn.stripLabel', { completedCount })}
       className="flex-row justify-between"
     >
-      {/* Only a day that is completed while the strip is shown pops in. */}
-      <LayoutAnimationConfig skipEntering>
-        {CYCLE_REWARDS.map((reward, index) =>
-          index < completedCount ? (
-            <CompletedDay key={index} isToday={index === todayIndex} />
-          ) : (
-            <RemainingDay key={index} reward={reward} isToday={index === todayIndex} />
-          )
-        )}
-      </LayoutAnimationConfig>
+      {CYCLE_REWARDS.map((reward, index) =>
+        index < completedCount ? (
+          <CompletedDay key={index} isToday={index === todayIndex} />
+        ) : (
+          <RemainingDay key={index} reward={reward} isToday={index === todayIndex} />
+        )
+      )}
     </View>
   );
 }
