@@ -1,7 +1,7 @@
 import { captureScreens } from './captureScreens';
 
 const EXPORT_WITH_ERRORS = `Posts;Comments;Reactions;Link
-Góc làm việc buổi sáng, nắng vừa chạm tới mặt bàn.;9;52;https://example.com/p/1
+Góc hồng của mình sau ba tháng gom đồ.;9;52;https://example.com/p/1
 Mới lên đời tai nghe, anh em cho xin ít nhạc để thử nhé.;87;1.234;https://example.com/p/101
 Đèn màn hình loại nào không chói?;12;nhiều;https://example.com/p/102`;
 

@@ -5,7 +5,7 @@ import type { SeedContext } from './members.ts';
 type SeedPost = [ageHours: number, counts: (number | null)[], excerpt: string, demoPhoto?: string];
 
 const seedPosts: SeedPost[] = [
-  [2, [48, 9, 0], 'Góc làm việc buổi sáng, nắng vừa chạm tới mặt bàn.', 'setup-04-wide'],
+  [2, [48, 9, 0], 'Góc hồng của mình sau ba tháng gom đồ.', 'setup-04-wide'],
   [
     7,
     [86, 64, 2],
