@@ -31,12 +31,13 @@ const createResult = fields => ({
 captureScreens(
   'lobby and result',
   { role: 'member', path: 'quiz' },
-  async ({ pressButton, scrollBy, capture }) => {
+  async ({ t, pressButton, capture }) => {
     await capture('quiz-lobby');
-    await scrollBy(2000);
-    await capture('quiz-lobby-past');
     await pressButton('Màn hình và âm thanh');
     await capture('quiz-result');
+    await pressButton(t('actions.back'));
+    await pressButton(t('actions.back'));
+    await capture('quiz-shortcut');
   }
 );
 
@@ -97,11 +98,11 @@ captureScreens(
 captureScreens(
   'staff quizzes',
   { role: 'staff', path: 'staff/quizzes' },
-  async ({ t, pressButton, scrollBy, capture }) => {
+  async ({ page, t, pressButton, capture }) => {
     await capture('staff-quizzes');
     await pressButton(t('actions.edit'));
     await capture('staff-quiz-form');
-    await scrollBy(1000);
+    await page.getByText(t('quiz:form.addQuestion')).scrollIntoViewIfNeeded();
     await capture('staff-quiz-questions');
   }
 );

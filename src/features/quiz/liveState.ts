@@ -27,7 +27,7 @@ export interface LiveState {
   /** The latest answer, which may belong to an earlier question. */
   answer: LiveAnswer | null;
   totalScore: number;
-  playerCount: number | null;
+  playerCount: number;
   isReconnecting: boolean;
 }
 
@@ -36,7 +36,7 @@ export const initialLiveState: LiveState = {
   quiz: null,
   answer: null,
   totalScore: 0,
-  playerCount: null,
+  playerCount: 0,
   isReconnecting: false,
 };
 
@@ -74,7 +74,7 @@ export function reduceLiveState(state: LiveState, event: LiveEvent): LiveState {
     case 'result':
       return { ...state, stage: event, totalScore: event.totalScore };
     case 'failed':
-      return { ...state, stage: event, playerCount: null, isReconnecting: false };
+      return { ...state, stage: event, isReconnecting: false };
     case 'waiting':
     case 'question':
     case 'champion':

@@ -1,18 +1,16 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorMessage } from '@/api/ApiError';
-import { Countdown } from '@/components/Countdown';
 import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton, SkeletonGroup } from '@/components/states/Skeleton';
-import { Text } from '@/components/Text';
 import type { Choice, LiveState } from '../liveState';
 import { OPTION_LETTERS } from '../optionLetters';
 import { CancelledQuiz } from './CancelledQuiz';
 import { QuestionStage } from './QuestionStage';
-import { QuizBanner } from './QuizBanner';
 import { ResultStage } from './ResultStage';
+import { WaitingStage } from './WaitingStage';
 
 function RoundSkeleton(): ReactElement {
   return (
@@ -39,21 +37,8 @@ export function LiveStage({ state, onChoose }: LiveStageProps): ReactElement {
 
   switch (stage?.type) {
     case 'waiting':
-      return (
-        <ScrollView>
-          <View className="gap-4 px-4 pb-8 pt-1">
-            {quiz && (
-              <QuizBanner
-                quiz={{ ...quiz, startsAt: stage.startsAt, playerCount: playerCount ?? 0 }}
-              />
-            )}
-            <Countdown deadline={stage.startsAt} />
-            <Text color="textMuted" className="text-center">
-              {t('live.waitingMessage')}
-            </Text>
-          </View>
-        </ScrollView>
-      );
+      if (!quiz) return <RoundSkeleton />;
+      return <WaitingStage quiz={{ ...quiz, startsAt: stage.startsAt, playerCount }} />;
     case 'question':
       return (
         <QuestionStage

@@ -52,7 +52,7 @@ export function QuizLiveScreen({ route }: StaticScreenProps<{ quizId: string }>)
             : t('title')
         }
       >
-        {isRound && playerCount !== null && (
+        {isRound && (
           <View accessible aria-label={t('playerCount', { count: playerCount })} className="mr-2">
             <Chip icon={Users} label={formatNumber(playerCount)} />
           </View>
