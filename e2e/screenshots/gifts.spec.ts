@@ -61,6 +61,7 @@ captureScreens(
     await pressButton(t('actions.edit'));
     await capture('address-form');
     await pressButton(t('addresses:form.ward'));
+    await capture('address-ward-list');
     await page.getByLabel(t('addresses:wards.search')).fill('tan son');
     await capture('address-ward');
   }

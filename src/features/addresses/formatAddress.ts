@@ -12,7 +12,7 @@ export function formatLocation({
   district,
   province,
 }: Schemas['DeliveryAddress']): string {
-  return [line, ward, district, province].filter(Boolean).join(', ');
+  return [line, ward, district, province.replace(/^Thành phố/, 'TP.')].filter(Boolean).join(', ');
 }
 
 export function formatAddress(address: Schemas['DeliveryAddress']): string {

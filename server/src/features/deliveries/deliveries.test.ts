@@ -90,6 +90,17 @@ describe('claiming a prize', () => {
     ]);
   });
 
+  it('is listed above newer deliveries while it is unclaimed', async () => {
+    const prize = await createPrize(dependencies, { userId });
+    setElapsedTime(DAY_MS);
+    const redemption = await createRedemption(dependencies, { userId });
+
+    expect(await listItems(member, '/me/deliveries')).toMatchObject([
+      { id: prize.id },
+      { id: redemption.id },
+    ]);
+  });
+
   it('is possible for 30 days', async () => {
     const timelyPrize = await createPrize(dependencies, { userId });
     const latePrize = await createPrize(dependencies, { userId });

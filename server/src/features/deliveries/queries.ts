@@ -71,15 +71,19 @@ async function selectOwnDeliveries(
   return rows.map(row => toDelivery(dependencies, row));
 }
 
-/** Newest first. */
+/** Newest first. An unclaimed prize sorts by its deadline, so it stays on top until it expires. */
 export async function listOwnDeliveries(
   dependencies: Dependencies,
   userId: string,
   cursor: TimeCursor
 ): Promise<Page<Delivery>> {
-  const keyset = createKeyset([deliveries.createdAt, deliveries.id], 'desc', cursor);
+  const sortTime = sql`case ${deliveries.status} when 'unclaimed' then ${deliveries.claimDeadline} else ${deliveries.createdAt} end`;
+  const keyset = createKeyset([sortTime, deliveries.id], 'desc', cursor);
   const items = await selectOwnDeliveries(dependencies, userId, keyset);
-  return createPage(items, delivery => [delivery.createdAt, delivery.id]);
+  return createPage(items, ({ id, status, claimDeadline, createdAt }) => {
+    const isUnclaimed = status === 'unclaimed' || status === 'expired';
+    return [isUnclaimed && claimDeadline ? claimDeadline : createdAt, id];
+  });
 }
 
 export async function findOwnPrize(

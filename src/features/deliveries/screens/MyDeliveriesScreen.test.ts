@@ -35,7 +35,7 @@ it('claims a prize with an address that is added on the way', async () => {
   await pressControl('radio', 'Phường Vỹ Dạ');
   await fillField('House number and street', '5 Lê Lợi');
   await pressButton('Save address');
-  await screen.findByText('5 Lê Lợi, Phường Vỹ Dạ, Thành phố Huế');
+  await screen.findByText('5 Lê Lợi, Phường Vỹ Dạ, TP. Huế');
   await pressButton('Send me my prize');
   await pressButton('Done');
 
