@@ -27,23 +27,36 @@ BEGIN
 END;
 $$;
 --> statement-breakpoint
+-- Runs once per statement, so that paying thousands of members changes each score's row once.
 CREATE FUNCTION update_score_counts() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
-  old_points integer := CASE WHEN OLD.is_ranked THEN OLD.points ELSE 0 END;
-  new_points integer := CASE WHEN NEW.is_ranked THEN NEW.points ELSE 0 END;
-  old_hearts integer := CASE WHEN OLD.is_ranked THEN OLD.received_heart_count ELSE 0 END;
-  new_hearts integer := CASE WHEN NEW.is_ranked THEN NEW.received_heart_count ELSE 0 END;
+  old_users users[];
+  new_users users[];
 BEGIN
-  IF old_points <> new_points THEN
-    PERFORM add_score_count('points', old_points, -1), add_score_count('points', new_points, 1);
-  END IF;
-  IF old_hearts <> new_hearts THEN
-    PERFORM add_score_count('hearts', old_hearts, -1), add_score_count('hearts', new_hearts, 1);
-  END IF;
+  IF TG_OP <> 'INSERT' THEN old_users := ARRAY(SELECT old_rows::users FROM old_rows); END IF;
+  IF TG_OP <> 'DELETE' THEN new_users := ARRAY(SELECT new_rows::users FROM new_rows); END IF;
+
+  PERFORM add_score_count(board, score, sum(delta)::integer)
+  FROM (
+    SELECT points, received_heart_count, -1 AS delta FROM unnest(old_users) WHERE is_ranked
+    UNION ALL
+    SELECT points, received_heart_count, 1 FROM unnest(new_users) WHERE is_ranked
+  ) changes,
+  LATERAL (VALUES ('points', points), ('hearts', received_heart_count)) scores (board, score)
+  GROUP BY board, score
+  HAVING sum(delta) <> 0;
   RETURN NULL;
 END;
 $$;
 --> statement-breakpoint
-CREATE TRIGGER users_score_counts
-AFTER INSERT OR UPDATE OR DELETE ON users
-FOR EACH ROW EXECUTE FUNCTION update_score_counts();
+CREATE TRIGGER users_insert_score_counts AFTER INSERT ON users
+REFERENCING NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_score_counts();
+--> statement-breakpoint
+CREATE TRIGGER users_update_score_counts AFTER UPDATE ON users
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_score_counts();
+--> statement-breakpoint
+CREATE TRIGGER users_delete_score_counts AFTER DELETE ON users
+REFERENCING OLD TABLE AS old_rows
+FOR EACH STATEMENT EXECUTE FUNCTION update_score_counts();

@@ -11,7 +11,7 @@ type LedgerEntry = Omit<typeof ledgerEntries.$inferInsert, 'createdAt'>;
 export const EARNING_REASONS: LedgerEntry['reason'][] = ['checkin', 'mission', 'quiz'];
 
 /**
- * The only writer of `walletBalance` and `points`. The caller holds the member's lock. A second
+ * Only the ledger writes `walletBalance` and `points`. The caller holds the member's lock. A second
  * entry with the same reason and `referenceKey` violates a constraint, so nothing is paid twice.
  */
 export async function createLedgerEntry(

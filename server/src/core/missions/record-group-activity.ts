@@ -2,7 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../platform/database/client.ts';
 import { missionEvents } from '../../platform/database/schema/points.ts';
 import { createLedgerEntries } from '../ledger/create-ledger-entries.ts';
-import { type ActivityType, getMissionPeriod, MISSIONS } from './missions.ts';
+import {
+  type ActivityType,
+  getMissionPeriod,
+  getMissionReferenceKey,
+  MISSIONS,
+} from './missions.ts';
 
 interface GroupActivity {
   userIds: string[];
@@ -40,7 +45,11 @@ export async function recordGroupActivity(
     await createLedgerEntries(
       transaction,
       rows.map(row => row.userId),
-      { delta: mission.reward, reason: 'mission', referenceKey: `${mission.key}:${periodStart}` },
+      {
+        delta: mission.reward,
+        reason: 'mission',
+        referenceKey: getMissionReferenceKey(mission.key, periodStart),
+      },
       now
     );
   }

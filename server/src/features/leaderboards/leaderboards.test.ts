@@ -122,6 +122,17 @@ describe('GET /leaderboard', () => {
     expect(await listRanks()).toEqual([1, 1, 1, 4, 4, 4, 7, 7, 7, 10, 10, 10]);
   });
 
+  it('keeps ranks exact when one statement changes or deletes many members', async () => {
+    await database.execute(sql`insert into users (handle, locale, created_at, registered_at, points)
+      select 'member_' || ordinal, 'vi', now(), now(), 5 * (ordinal % 3) from generate_series(1, 9) ordinal`);
+
+    await database.execute(sql`update users set points = points + 5 where points < 10`);
+    expect(await listRanks()).toEqual([1, 1, 1, 1, 1, 1, 7, 7, 7]);
+
+    await database.execute(sql`delete from users where handle in ('member_1', 'member_2')`);
+    expect(await listRanks()).toEqual([1, 1, 1, 1, 5, 5, 5]);
+  });
+
   it('does not make a transaction wait for another that changes the same scores', async () => {
     const [rising, falling] = await createMembers([5, 10, 0]);
 
