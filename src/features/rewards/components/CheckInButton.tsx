@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/Button';
 import { playHaptic } from '@/components/haptics';
-import { showSuccessToast } from '@/components/toasts';
 import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
 import { useCheckIn } from '../api/hooks';
 import { type CheckInState, CYCLE_REWARDS, getCycleDayIndex } from '../checkInCycle';
@@ -16,7 +16,8 @@ export function CheckInButton({ state }: { state: CheckInState }): ReactElement 
     mutate(undefined, {
       onSuccess: ({ reward }) => {
         playHaptic('success');
-        showSuccessToast(t('checkIn.success', { reward }));
+        // The card shows the result itself, and a toast would cover its top.
+        AccessibilityInfo.announceForAccessibility(t('checkIn.success', { reward }));
       },
     });
   }
