@@ -44,7 +44,7 @@ function WardSearch({ province, selectedWard, onSelect, onClose }: WardSheetProp
 
   return (
     // The minimum height keeps the sheet still while the results shrink.
-    <View className="gap-1" style={{ minHeight: height * 0.8 }}>
+    <View className="gap-1" style={{ minHeight: height }}>
       <TextField
         form={form}
         name="search"
