@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { createApp } from './app.ts';
 import { scheduledJobs } from './jobs.ts';
 import { systemClock } from './platform/clock.ts';
@@ -14,7 +15,8 @@ import { createS3MediaStore } from './platform/storage/s3-media-store.ts';
 
 await runProgram(async () => {
   const config = readConfig(process.env);
-  const logger = createLogger('info');
+  // Buffered, so that a request does not wait for its log line. pino flushes on exit.
+  const logger = createLogger('info', pino.destination({ sync: false }));
   const dependencies: Dependencies = {
     database: createDatabase(config.DATABASE_URL, logger),
     clock: systemClock,

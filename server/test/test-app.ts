@@ -1,10 +1,10 @@
+import { createDecoder } from 'fast-jwt';
 import { afterAll, beforeEach } from 'vitest';
 import { truncateTables } from '../dev/databases.ts';
 import { createFakeClock } from '../dev/fake-clock.ts';
 import { createScratchEnvironment } from '../dev/local-dependencies.ts';
 import { createApp } from '../src/app.ts';
 import { signAccessToken } from '../src/platform/http/access-tokens.ts';
-import { decodeJwt } from 'jose';
 import { assertMatchesSchema } from './openapi.ts';
 
 /** A Monday, at 10:00 in Vietnam. */
@@ -67,7 +67,7 @@ export async function createTestApp() {
   /** Signs a fresh access token per request, so that a test can move the clock freely. */
   const actAs = ({ accessToken }) =>
     createClient(async () => ({
-      Authorization: `Bearer ${await signAccessToken(dependencies, decodeJwt(accessToken).sub)}`,
+      Authorization: `Bearer ${signAccessToken(dependencies, createDecoder()(accessToken).sub)}`,
     }));
 
   return {

@@ -4,7 +4,7 @@ import { media, mediaReferences } from '../../platform/database/schema/media.ts'
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { createNotFoundError } from '../../platform/errors.ts';
-import type { Viewer } from '../../platform/http/access-tokens.ts';
+import type { Viewer } from '../../platform/http/viewer.ts';
 import { MEDIA_ID_LENGTH } from './photo.ts';
 
 const getPhotoStateQuery = definePreparedQuery(database =>

@@ -27,7 +27,7 @@ async function issueTokens(
     .values({ tokenHash: computeSha256(refreshToken), sessionId: session.id });
   return {
     userId: session.userId,
-    accessToken: await signAccessToken(dependencies, session.id),
+    accessToken: signAccessToken(dependencies, session.id),
     refreshToken,
   };
 }

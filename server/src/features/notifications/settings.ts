@@ -5,7 +5,7 @@ import {
 } from '../../platform/database/schema/notifications.ts';
 import { lockActiveUser } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
-import type { Viewer } from '../../platform/http/access-tokens.ts';
+import type { Viewer } from '../../platform/http/viewer.ts';
 import type { DeviceToken, NotificationSettings } from './schemas.ts';
 
 export async function getNotificationSettings(

@@ -7,7 +7,7 @@ import { setups } from '../../platform/database/schema/setups.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { createNotFoundError } from '../../platform/errors.ts';
-import type { Viewer } from '../../platform/http/access-tokens.ts';
+import type { Viewer } from '../../platform/http/viewer.ts';
 import type { Profile } from './schemas.ts';
 
 export async function getProfile(

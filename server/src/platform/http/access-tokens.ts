@@ -1,80 +1,42 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
-import { addMinutes } from 'date-fns';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { errors, jwtVerify, SignJWT } from 'jose';
-import { definePreparedQuery } from '../database/prepared-query.ts';
-import { sessions } from '../database/schema/auth.ts';
-import { type User, users } from '../database/schema/users.ts';
+import { addMinutes, getUnixTime } from 'date-fns';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Dependencies } from '../dependencies.ts';
 import { AppError } from '../errors.ts';
+import { loadViewer, type Viewer } from './viewer.ts';
 
 const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 
-/** The account behind a request. */
-export interface Viewer extends Pick<User, 'id' | 'handle' | 'role' | 'suspendedAt'> {
-  sessionId: string;
+interface Claims {
+  /** The session id. */
+  sub: string;
+  exp: number;
 }
 
-// jose caches the imported key per KeyObject, so each secret is wrapped once.
-const keysBySecret = new Map<string, KeyObject>();
+const verifiersBySecret = new Map<string, (token: string) => Claims>();
 
-function getSigningKey(secret: string): KeyObject {
-  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
-  keysBySecret.set(secret, key);
-  return key;
-}
-
-const getViewerQuery = definePreparedQuery(database =>
-  database
-    .select({
-      id: users.id,
-      handle: users.handle,
-      role: users.role,
-      suspendedAt: users.suspendedAt,
-      sessionId: sessions.id,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.id, sql.placeholder('sessionId')), isNull(users.deletedAt)))
-    .prepare('viewer')
-);
-
-export function signAccessToken(
-  { authSecret, clock }: Pick<Dependencies, 'authSecret' | 'clock'>,
-  sessionId: string
-): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(sessionId)
-    .setExpirationTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES))
-    .sign(getSigningKey(authSecret));
-}
-
-async function readSessionId(
-  { authSecret, clock }: Dependencies,
-  accessToken: string
-): Promise<string | undefined> {
+/** Synchronous, so that a request never waits for a thread that is resizing a photo. */
+function verifySignature(secret: string, token: string): Claims | null {
+  // The caller checks `exp` itself, against the injected clock.
+  const verify = verifiersBySecret.get(secret) ?? createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  verifiersBySecret.set(secret, verify);
   try {
-    const { payload } = await jwtVerify(accessToken, getSigningKey(authSecret), {
-      algorithms: ['HS256'],
-      currentDate: clock.now(),
-    });
-    return payload.sub;
+    return verify(token);
   } catch (error) {
-    if (error instanceof errors.JOSEError) return undefined;
+    if (error instanceof TokenError) return null;
     throw error;
   }
 }
 
+export function signAccessToken({ authSecret, clock }: Dependencies, sessionId: string): string {
+  const claims: Claims = { sub: sessionId, exp: getUnixTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES)) };
+  return createSigner({ key: authSecret, algorithm: 'HS256', noTimestamp: true })(claims);
+}
+
 /** Reads the account on every call, so that sign-out, suspension and role changes apply at once. */
-export async function authenticateToken(
-  dependencies: Dependencies,
-  accessToken: string
-): Promise<Viewer> {
-  const sessionId = await readSessionId(dependencies, accessToken);
-  const [viewer] = sessionId
-    ? await getViewerQuery(dependencies.database).execute({ sessionId })
-    : [];
+export async function authenticateToken({ authSecret, clock, database }: Dependencies, accessToken: string): Promise<Viewer> {
+  const claims = verifySignature(authSecret, accessToken);
+  const isCurrent = claims !== null && getUnixTime(clock.now()) < claims.exp;
+  const viewer = isCurrent ? await loadViewer(database, claims.sub) : undefined;
   if (!viewer) throw new AppError(401, 'unauthorized', 'The access token is invalid or expired.');
   return viewer;
 }

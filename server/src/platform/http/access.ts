@@ -2,7 +2,8 @@ import type { HonoRequest, MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
 import type { Dependencies } from '../dependencies.ts';
 import { AppError } from '../errors.ts';
-import { authenticateToken, type Viewer } from './access-tokens.ts';
+import { authenticateToken } from './access-tokens.ts';
+import type { Viewer } from './viewer.ts';
 
 interface ViewerEnv<RouteViewer> {
   Variables: { dependencies: Dependencies; viewer: RouteViewer };
