@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../platform/database/client.ts';
 import { isConstraintViolation } from '../../platform/database/results.ts';
 import { ledgerEntries } from '../../platform/database/schema/points.ts';
@@ -11,29 +11,42 @@ type LedgerEntry = Omit<typeof ledgerEntries.$inferInsert, 'createdAt'>;
 export const EARNING_REASONS: LedgerEntry['reason'][] = ['checkin', 'mission', 'quiz'];
 
 /**
- * Only the ledger writes `walletBalance` and `points`. The caller holds the member's lock. A second
+ * The only writer of `walletBalance` and `points`. The caller holds each member's lock. A second
  * entry with the same reason and `referenceKey` violates a constraint, so nothing is paid twice.
  */
-export async function createLedgerEntry(
+export async function createLedgerEntries(
   transaction: Transaction,
-  entry: LedgerEntry,
+  userIds: string[],
+  { delta, reason, referenceKey }: Omit<LedgerEntry, 'userId'>,
   now: Date
 ): Promise<void> {
-  const earnedPoints = EARNING_REASONS.includes(entry.reason) ? entry.delta : 0;
-  await transaction.insert(ledgerEntries).values({ ...entry, createdAt: now });
-  await transaction
-    .update(users)
-    .set({
-      walletBalance: sql`${users.walletBalance} + ${entry.delta}`,
-      points: sql`${users.points} + ${earnedPoints}`,
-    })
-    .where(eq(users.id, entry.userId))
-    .catch((error: unknown) => {
-      if (!isConstraintViolation(error, 'users_wallet_balance_not_negative')) throw error;
-      throw new AppError(
-        409,
-        'insufficient_balance',
-        `The wallet holds fewer than ${-entry.delta} points.`
-      );
-    });
+  if (userIds.length === 0) return;
+  const earnedPoints = EARNING_REASONS.includes(reason) ? delta : 0;
+  const idArray = sql`${sql.param(userIds)}::uuid[]`;
+  try {
+    await transaction.execute(sql`
+      with inserted as (
+        insert into ${ledgerEntries} (user_id, delta, reason, reference_key, created_at)
+        select unnest(${idArray}), ${delta}, ${reason}, ${referenceKey}, ${now}
+      )
+      update ${users}
+      set wallet_balance = wallet_balance + ${delta}, points = points + ${earnedPoints}
+      where id = any(${idArray})
+    `);
+  } catch (error) {
+    if (!isConstraintViolation(error, 'users_wallet_balance_not_negative')) throw error;
+    throw new AppError(
+      409,
+      'insufficient_balance',
+      `The wallet holds fewer than ${-delta} points.`
+    );
+  }
+}
+
+export function createLedgerEntry(
+  transaction: Transaction,
+  { userId, ...entry }: LedgerEntry,
+  now: Date
+): Promise<void> {
+  return createLedgerEntries(transaction, [userId], entry, now);
 }

@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../platform/database/client.ts';
 import { missionEvents } from '../../platform/database/schema/points.ts';
-import { createLedgerEntry } from '../ledger/create-ledger-entry.ts';
+import { createLedgerEntries } from '../ledger/create-ledger-entry.ts';
 import {
   type ActivityType,
   getMissionPeriod,
@@ -11,56 +11,68 @@ import {
 } from './missions.ts';
 
 interface Activity {
-  userId: string;
   type: ActivityType;
   /** The setup, contest, quiz or giveaway. Repeating it within a period earns nothing. */
   subjectId: string;
 }
 
+interface GroupActivity extends Activity {
+  userIds: string[];
+  /** Selects the mission period. */
+  occurredAt: Date;
+}
+
 async function advanceMission(
   transaction: Transaction,
   mission: Mission,
-  { userId, subjectId }: Activity,
+  { userIds, subjectId, occurredAt }: GroupActivity,
   now: Date
 ): Promise<void> {
-  const periodStart = getMissionPeriod(mission, now).startDate;
-  const progress = await transaction.$count(
-    missionEvents,
-    and(
-      eq(missionEvents.userId, userId),
-      eq(missionEvents.missionKey, mission.key),
-      eq(missionEvents.periodStart, periodStart)
+  const periodStart = getMissionPeriod(mission, occurredAt).startDate;
+  // The subquery reads the statement's snapshot, so it never counts the row being inserted.
+  const previousProgress = sql`(
+    select count(*) from ${missionEvents} previous
+    where previous.user_id = member.user_id and previous.mission_key = ${mission.key}
+      and previous.period_start = ${periodStart}
+  )`;
+  const { rows: completions } = await transaction.execute<{ userId: string }>(sql`
+    with inserted as (
+      insert into ${missionEvents} (user_id, mission_key, period_start, subject_id)
+      select member.user_id, ${mission.key}, ${periodStart}, ${subjectId}
+      from unnest(${sql.param(userIds)}::uuid[]) member (user_id)
+      where ${previousProgress} < ${mission.target}
+      on conflict do nothing
+      returning user_id
     )
-  );
-  if (progress >= mission.target) return;
+    select user_id as "userId" from inserted member
+    where ${previousProgress} + 1 = ${mission.target}
+  `);
 
-  const inserted = await transaction
-    .insert(missionEvents)
-    .values({ userId, missionKey: mission.key, periodStart, subjectId })
-    .onConflictDoNothing()
-    .returning();
-  if (progress + inserted.length < mission.target) return;
-
-  await createLedgerEntry(
+  const referenceKey = getMissionReferenceKey(mission.key, periodStart);
+  await createLedgerEntries(
     transaction,
-    {
-      userId,
-      delta: mission.reward,
-      reason: 'mission',
-      referenceKey: getMissionReferenceKey(mission.key, periodStart),
-    },
+    completions.map(completion => completion.userId),
+    { delta: mission.reward, reason: 'mission', referenceKey },
     now
   );
 }
 
-/** Scores and pays missions in the transaction of the action. The caller holds the member's lock. */
-export async function recordActivity(
+/** Scores and pays missions in the transaction of the action. The caller holds each member's lock. */
+export async function recordGroupActivity(
   transaction: Transaction,
-  activity: Activity,
+  activity: GroupActivity,
   now: Date
 ): Promise<void> {
   for (const mission of MISSIONS) {
     if (mission.activity === activity.type)
       await advanceMission(transaction, mission, activity, now);
   }
+}
+
+export function recordActivity(
+  transaction: Transaction,
+  { userId, ...activity }: Activity & { userId: string },
+  now: Date
+): Promise<void> {
+  return recordGroupActivity(transaction, { ...activity, userIds: [userId], occurredAt: now }, now);
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { getThumbnailUrl } from '../../core/media/photo.ts';
 import { getCurrentStreak, hasCheckedInToday } from '../../core/streaks/streak.ts';
 import { getOnlyRow } from '../../platform/database/results.ts';
@@ -42,7 +42,10 @@ export async function getAccountCounts(
     await database
       .select({
         entryCount: database.$count(entries, eq(entries.userId, userId)),
-        setupCount: database.$count(setups, eq(setups.userId, userId)),
+        setupCount: database.$count(
+          setups,
+          and(eq(setups.userId, userId), isNull(setups.hiddenAt))
+        ),
         redemptionCount: database.$count(redemptions, eq(redemptions.userId, userId)),
         prizeCount: database.$count(prizes, eq(prizes.userId, userId)),
         addressCount: database.$count(addresses, eq(addresses.userId, userId)),

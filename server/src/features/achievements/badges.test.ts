@@ -100,15 +100,13 @@ describe('badge rules', () => {
 
   it('awards arena_champion only to the champion', async () => {
     const [champion, player] = [await createMember(dependencies), await createMember(dependencies)];
-    await database
-      .insert(quizzes)
-      .values({
-        title: 'Switches',
-        rulesMd: '',
-        startsAt: clock.now(),
-        finishedAt: clock.now(),
-        championId: champion.id,
-      });
+    await database.insert(quizzes).values({
+      title: 'Switches',
+      rulesMd: '',
+      startsAt: clock.now(),
+      finishedAt: clock.now(),
+      championId: champion.id,
+    });
 
     await database.transaction(async transaction => {
       for (const { id } of [champion, player])

@@ -148,15 +148,13 @@ describe('drawDueGiveaways', () => {
       draw = drawDueGiveaways(dependencies);
       await waitForBlockedQuery();
       await lockGiveaway(transaction, id);
-      await transaction
-        .insert(tickets)
-        .values({
-          giveawayId: id,
-          userId,
-          ticketIndex: 1,
-          source: 'setup',
-          createdAt: clock.now(),
-        });
+      await transaction.insert(tickets).values({
+        giveawayId: id,
+        userId,
+        ticketIndex: 1,
+        source: 'setup',
+        createdAt: clock.now(),
+      });
       await transaction.update(giveaways).set({ ticketCount: 2 });
     });
     await draw;

@@ -1,5 +1,5 @@
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { recordGroupActivity } from '../../core/missions/record-group-activity.ts';
+import { recordGroupActivity } from '../../core/missions/record-activity.ts';
 import { isEligibleMember } from '../../core/visibility/predicates.ts';
 import type { Transaction } from '../../platform/database/client.ts';
 import { quizAnswers, quizPlayers } from '../../platform/database/schema/quizzes.ts';

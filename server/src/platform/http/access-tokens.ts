@@ -17,7 +17,9 @@ const verifiersBySecret = new Map<string, (token: string) => Claims>();
 /** Synchronous, so that a request never waits for a thread that is resizing a photo. */
 function verifySignature(secret: string, token: string): Claims | null {
   // The caller checks `exp` itself, against the injected clock.
-  const verify = verifiersBySecret.get(secret) ?? createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
+  const verify =
+    verifiersBySecret.get(secret) ??
+    createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
   verifiersBySecret.set(secret, verify);
   try {
     return verify(token);
@@ -28,12 +30,18 @@ function verifySignature(secret: string, token: string): Claims | null {
 }
 
 export function signAccessToken({ authSecret, clock }: Dependencies, sessionId: string): string {
-  const claims: Claims = { sub: sessionId, exp: getUnixTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES)) };
+  const claims: Claims = {
+    sub: sessionId,
+    exp: getUnixTime(addMinutes(clock.now(), ACCESS_TOKEN_LIFETIME_MINUTES)),
+  };
   return createSigner({ key: authSecret, algorithm: 'HS256', noTimestamp: true })(claims);
 }
 
 /** Reads the account on every call, so that sign-out, suspension and role changes apply at once. */
-export async function authenticateToken({ authSecret, clock, database }: Dependencies, accessToken: string): Promise<Viewer> {
+export async function authenticateToken(
+  { authSecret, clock, database }: Dependencies,
+  accessToken: string
+): Promise<Viewer> {
   const claims = verifySignature(authSecret, accessToken);
   const isCurrent = claims !== null && getUnixTime(clock.now()) < claims.exp;
   const viewer = isCurrent ? await loadViewer(database, claims.sub) : undefined;

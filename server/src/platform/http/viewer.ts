@@ -12,11 +12,22 @@ export interface Viewer extends Pick<User, 'id' | 'handle' | 'role' | 'suspended
 
 const getViewerLoader = definePreparedQuery(database => {
   const query = database
-    .select({ id: users.id, handle: users.handle, role: users.role, suspendedAt: users.suspendedAt, sessionId: sessions.id })
+    .select({
+      id: users.id,
+      handle: users.handle,
+      role: users.role,
+      suspendedAt: users.suspendedAt,
+      sessionId: sessions.id,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     // The subquery hides the array's length, for which PostgreSQL would plan each call anew.
-    .where(and(sql`${sessions.id} = any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`, isNull(users.deletedAt)))
+    .where(
+      and(
+        sql`${sessions.id} = any((select ${sql.placeholder('sessionIds')}::uuid[])::uuid[])`,
+        isNull(users.deletedAt)
+      )
+    )
     .prepare('viewers');
 
   return new DataLoader<string, Viewer | undefined>(
