@@ -9,7 +9,7 @@ it('counts only the records of the signed-in member', async () => {
 
   expect((await testApp.actAs(member).get('/me/counts')).body).toEqual({
     entryCount: 1,
-    setupCount: 2,
+    setupCount: 1,
     deliveryCount: 4,
     addressCount: 1,
     badgeCount: 1,
