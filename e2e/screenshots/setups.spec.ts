@@ -16,7 +16,7 @@ captureScreens(
     await page.getByText(t('setups:gallery.noResultsTitle')).waitFor();
     await capture('gallery-no-results');
     await pressButton(t('setups:gallery.showAll'));
-    await pressButton('Óc chó và đồng thau');
+    await pressButton('Gỗ óc chó và đồng thau');
     await capture('setup-detail');
     await scrollBy(600);
     await pressButton(t('actions.more'));

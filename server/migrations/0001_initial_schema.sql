@@ -455,13 +455,17 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "addresses_phone_index" ON "addresses" USING btree ("phone");--> statement-breakpoint
 CREATE UNIQUE INDEX "addresses_one_default_index" ON "addresses" USING btree ("user_id") WHERE "addresses"."is_default";--> statement-breakpoint
+CREATE INDEX "audit_log_target_id_index" ON "audit_log" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "audit_log_member_id_index" ON "audit_log" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "contests_starts_at_id_index" ON "contests" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "contests_ends_at_id_index" ON "contests" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "entries_photo_id_index" ON "entries" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "entries_hidden_at_id_index" ON "entries" USING btree ("hidden_at","id") WHERE "entries"."hidden_at" is not null;--> statement-breakpoint
 CREATE INDEX "entries_public_index" ON "entries" USING btree ("contest_id","submitted_at","id") WHERE "entries"."status" = 'approved' and "entries"."hidden_at" is null;--> statement-breakpoint
 CREATE INDEX "entries_pending_index" ON "entries" USING btree ("submitted_at","id") WHERE "entries"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "group_posts_hidden_at_id_index" ON "group_posts" USING btree ("hidden_at","id") WHERE "group_posts"."hidden_at" is not null;--> statement-breakpoint
 CREATE INDEX "group_posts_posted_at_id_index" ON "group_posts" USING btree ("posted_at","id");--> statement-breakpoint
 CREATE INDEX "gifts_cost_id_index" ON "gifts" USING btree ("cost","id");--> statement-breakpoint
 CREATE INDEX "redemptions_user_id_created_at_index" ON "redemptions" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -492,11 +496,13 @@ CREATE INDEX "hearts_setup_id_index" ON "hearts" USING btree ("setup_id");--> st
 CREATE INDEX "setup_photos_media_id_index" ON "setup_photos" USING btree ("media_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "setups_user_id_client_id_index" ON "setups" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "setups_cover_id_index" ON "setups" USING btree ("cover_id");--> statement-breakpoint
+CREATE INDEX "setups_hidden_at_id_index" ON "setups" USING btree ("hidden_at","id") WHERE "setups"."hidden_at" is not null;--> statement-breakpoint
 CREATE INDEX "setups_heart_count_id_index" ON "setups" USING btree ("heart_count","id");--> statement-breakpoint
 CREATE INDEX "setups_created_at_id_index" ON "setups" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "setups_gear_count_id_index" ON "setups" USING btree ("gear_count","id");--> statement-breakpoint
 CREATE INDEX "setups_search_text_index" ON "setups" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "users_suspended_at_id_index" ON "users" USING btree ("suspended_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_points_board_index" ON "users" USING btree ((-"points"),"sequence_number") WHERE "users"."is_ranked";--> statement-breakpoint
 CREATE INDEX "users_hearts_board_index" ON "users" USING btree ((-"received_heart_count"),"sequence_number") WHERE "users"."is_ranked";--> statement-breakpoint
 CREATE VIEW "public"."deliveries" AS (

@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { avatarColors } from '@/theme/colors';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { usePhotoSource } from './usePhotoSource';
 
 interface AvatarProps {
-  member: Pick<Schemas['MemberSummary'], 'handle' | 'avatarUrl'>;
+  /** Null for a blocked, suspended or deleted member. */
+  member: Pick<Schemas['MemberSummary'], 'handle' | 'avatarUrl'> | null;
   size: number;
   /** For staff screens that show a suspended member. */
   requiresAuthorization?: boolean;
@@ -19,12 +22,20 @@ function getAvatarColor(handle: string): string | undefined {
 }
 
 /** The initial shows while the photo loads, and when there is none. */
-export function Avatar({
-  member: { handle, avatarUrl },
-  size,
-  requiresAuthorization,
-}: AvatarProps): ReactElement {
-  const sourceProps = usePhotoSource(avatarUrl, requiresAuthorization);
+export function Avatar({ member, size, requiresAuthorization }: AvatarProps): ReactElement {
+  const sourceProps = usePhotoSource(member?.avatarUrl ?? null, requiresAuthorization);
+  if (!member) {
+    return (
+      <View
+        className="items-center justify-center rounded-full bg-surface-muted"
+        style={{ width: size, height: size }}
+      >
+        <Icon icon={UserRound} size={size / 2} color="textMuted" />
+      </View>
+    );
+  }
+
+  const { handle, avatarUrl } = member;
   return (
     <View
       aria-hidden

@@ -26,7 +26,7 @@ export const seedContestData: SeedContest[] = [
     entries: [
       ['minh_rgb', 'Synthwave lúc nửa đêm', 'setup-01-wide', 'approved'],
       ['linh_ng', 'Hoàng hôn siêu rộng', 'setup-08-detail', 'approved'],
-      ['thuylinh', 'Óc chó và đồng thau', 'setup-02-wide', 'approved'],
+      ['thuylinh', 'Gỗ óc chó và đồng thau', 'setup-02-wide', 'approved'],
       ['duc_retro', 'Về lại năm 1998', 'setup-10-wide', 'approved'],
       ['quang_huy', 'Trạm băng', 'setup-09-wide', 'approved'],
     ],

@@ -66,7 +66,7 @@ export const seedSetupData: SeedSetup[] = [
   ],
   [
     'thuylinh',
-    'Óc chó và đồng thau',
+    'Gỗ óc chó và đồng thau',
     52,
     13,
     ['q1', 'ultrawide', 'edifier', 'mxMaster', 'thinkpad', 'karlby', 'aeron'],

@@ -30,3 +30,16 @@ export function requiredPhone(): StringSchema {
     (text = '') => isValidPhoneNumber(text, 'VN')
   );
 }
+
+/** Accepts thousands separators in either language. NaN for anything but a whole number. */
+export function parseInteger(text: string): number {
+  return /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(text.trim()) ? Number(text.replace(/\D/g, '')) : NaN;
+}
+
+export function requiredInteger(min: number, max: number): StringSchema {
+  return string().test(
+    'integer',
+    () => i18n.t('validation.integer', { min, max }),
+    (text = '') => parseInteger(text) >= min && parseInteger(text) <= max
+  );
+}

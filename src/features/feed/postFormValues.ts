@@ -2,7 +2,7 @@ import { object, string, type StringSchema } from 'yup';
 import { limits } from '@/api/generated/limits';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
-import { requiredText } from '@/components/form/validators';
+import { parseInteger, requiredText } from '@/components/form/validators';
 import { i18n } from '@/i18n/i18n';
 
 /** The server adds a missing `https://`. */
@@ -22,7 +22,7 @@ function optionalCount(maximum: number): StringSchema {
   return string().test(
     'count',
     () => i18n.t('feed:form.invalidCount'),
-    (text = '') => /^\s*\d*\s*$/.test(text) && Number(text) <= maximum
+    (text = '') => (parseCount(text) ?? 0) <= maximum
   );
 }
 
@@ -50,7 +50,7 @@ export function getInitialPostValues(post: Schemas['StaffPost'] | undefined): Po
 }
 
 function parseCount(text: string): number | null {
-  return text.trim() === '' ? null : Number(text);
+  return text.trim() === '' ? null : parseInteger(text);
 }
 
 export function toPostInput(values: PostFormValues, imageUrl: string | null): Schemas['PostInput'] {

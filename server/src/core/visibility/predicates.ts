@@ -14,7 +14,7 @@ export type ViewerId = string | Placeholder | undefined;
 export const isActiveMember = sql<boolean>`(${users.registeredAt} is not null and ${users.suspendedAt} is null and ${users.deletedAt} is null)`;
 
 /** May win prizes and appear on the boards. */
-export const isEligibleMember = sql<boolean>`(${isActiveMember} and ${users.role} = 'member')`;
+export const isEligibleMember = sql<boolean>`${users.isRanked}`;
 
 /** Neither of the two has blocked the other. */
 export function isUnblocked(viewerId: ViewerId, memberId: SQLWrapper): SQL<boolean> {

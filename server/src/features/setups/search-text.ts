@@ -1,19 +1,10 @@
 import { and, like, type SQL, sql } from 'drizzle-orm';
 import { setups } from '../../platform/database/schema/setups.ts';
+import { extractWords } from '../../platform/search-words.ts';
 import type { SetupInput } from './schemas.ts';
 
 const TRIGRAM_LENGTH = 3;
 const MAX_TERM_COUNT = 8;
-
-/** Distinct words in lower case, without diacritics or punctuation, and so without LIKE wildcards. */
-function extractWords(text: string): string[] {
-  const normalizedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{Mark}/gu, '')
-    .replaceAll('đ', 'd');
-  return [...new Set(normalizedText.match(/[\p{Letter}\p{Number}]+/gu))];
-}
 
 export function createSearchText({ title, gearItems }: SetupInput): string {
   const names = gearItems.flatMap(({ brand, model }) => [brand, model]);

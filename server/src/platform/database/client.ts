@@ -14,6 +14,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Starting a parallel worker or the JIT compiler takes longer than any query of a request.
+    options: '-c max_parallel_workers_per_gather=0 -c jit=off',
   });
   // An 'error' event without a listener terminates the process. The pool emits it for idle
   // connections; a checked-out connection emits its own, and also rejects its query.

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { limits } from '@/api/generated/limits';
 import type { Schemas } from '@/api/types';
+import { CancellationButton } from '@/components/form/CancellationButton';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
@@ -10,9 +11,16 @@ import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { showSuccessToast } from '@/components/toasts';
 import { usePhotoSubmission } from '@/features/photos/api/hooks';
 import { PhotoField } from '@/features/photos/components/PhotoField';
-import { useSaveContest } from '../api/staffHooks';
+import { useCancelContest, useSaveContest } from '../api/staffHooks';
 import { contestSchema, getInitialContestValues } from '../contestFormValues';
-import { CancelContestButton } from './CancelContestButton';
+
+function CancelContestButton({ contestId }: { contestId: string }): ReactElement {
+  const { t } = useTranslation('contests');
+  const { mutateAsync } = useCancelContest(contestId);
+  return (
+    <CancellationButton labels={t('cancel', { returnObjects: true })} onCancel={mutateAsync} />
+  );
+}
 
 /** Creates a contest when `contest` is undefined. */
 export function ContestForm({ contest }: { contest?: Schemas['ContestDetail'] }): ReactElement {

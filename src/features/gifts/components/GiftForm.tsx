@@ -9,7 +9,12 @@ import { Card } from '@/components/Card';
 import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { optionalText, requiredText } from '@/components/form/validators';
+import {
+  optionalText,
+  parseInteger,
+  requiredInteger,
+  requiredText,
+} from '@/components/form/validators';
 import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showSuccessToast } from '@/components/toasts';
@@ -17,7 +22,6 @@ import { usePhotoSubmission } from '@/features/photos/api/hooks';
 import { PhotoField } from '@/features/photos/components/PhotoField';
 import { requiredPhoto } from '@/features/photos/requiredPhoto';
 import { useSaveGift } from '../api/staffHooks';
-import { requiredInteger } from '../requiredInteger';
 
 const SQUARE = { width: 1, height: 1 };
 
@@ -74,7 +78,7 @@ export function GiftForm({ gift, fetchStock }: GiftFormProps): ReactElement {
     initialValues,
     schema,
     onSubmit: async ({ imageUri, cost, stock, ...fields }) => {
-      const numbers = { cost: Number(cost), stock: Number(stock), previousStock };
+      const numbers = { cost: parseInteger(cost), stock: parseInteger(stock), previousStock };
       try {
         await saveWithPhoto(imageUri, imageUrl =>
           saveGift.mutateAsync({ ...fields, ...numbers, imageUrl })

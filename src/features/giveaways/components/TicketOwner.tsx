@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
-import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 
 const ROW_CLASS_NAME = 'min-h-11 flex-1 flex-row items-center gap-3';
@@ -24,12 +22,7 @@ export function TicketOwner({ member, avatarSize, renderName }: TicketOwnerProps
   if (!member) {
     return (
       <View className={ROW_CLASS_NAME}>
-        <View
-          className="items-center justify-center rounded-full bg-surface-muted"
-          style={{ width: avatarSize, height: avatarSize }}
-        >
-          <Icon icon={UserRound} color="textMuted" />
-        </View>
+        <Avatar member={null} size={avatarSize} />
         {renderName(t('anonymousMember'))}
       </View>
     );

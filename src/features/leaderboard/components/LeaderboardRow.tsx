@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getRankProgress, getRankTitleName } from '@/features/ranks/rankTitles';
 import { formatNumber } from '@/i18n/format';
-import { getMemberName, ProfileLink, RowAvatar, type RowProps, Score } from './RowParts';
+import { getMemberName, ProfileLink, type RowProps, Score } from './RowParts';
 
 function RowContent({
   row,
@@ -21,7 +22,7 @@ function RowContent({
       <Text variant="label" color={mutedColor} className="min-w-6 text-center">
         {formatNumber(row.rank)}
       </Text>
-      <RowAvatar member={row.member} size={40} />
+      <Avatar member={row.member} size={40} />
       <View className="flex-1">
         <Text variant="bodyStrong" color={row.member ? color : mutedColor} numberOfLines={1}>
           {getMemberName(row.member)}

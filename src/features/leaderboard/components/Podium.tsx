@@ -2,10 +2,11 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { metals } from '@/theme/colors';
 import type { Board } from '../api/hooks';
-import { getMemberName, ProfileLink, RowAvatar, type RowProps, Score } from './RowParts';
+import { getMemberName, ProfileLink, type RowProps, Score } from './RowParts';
 
 const firstStep = { metal: metals.gold, height: 84, avatarSize: 64 };
 
@@ -25,7 +26,7 @@ function PodiumColumn({ row, board }: RowProps): ReactElement {
     <ProfileLink row={row} board={board} className="items-center">
       {row.rank === 1 && <Crown aria-hidden size={24} color={metal.base} fill={metal.base} />}
       <View className="mb-1 rounded-full border-2 p-0.5" style={{ borderColor: metal.base }}>
-        <RowAvatar member={row.member} size={avatarSize} />
+        <Avatar member={row.member} size={avatarSize} />
       </View>
       <Text variant="label" numberOfLines={1}>
         {getMemberName(row.member)}

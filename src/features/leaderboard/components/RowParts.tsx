@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
-import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -51,18 +49,6 @@ export function ProfileLink({
     >
       {children}
     </Touchable>
-  );
-}
-
-export function RowAvatar({ member, size }: { member: RowMember; size: number }): ReactElement {
-  if (member) return <Avatar member={member} size={size} />;
-  return (
-    <View
-      className="items-center justify-center rounded-full bg-surface-muted"
-      style={{ width: size, height: size }}
-    >
-      <Icon icon={UserRound} size={size / 2} color="textMuted" />
-    </View>
   );
 }
 

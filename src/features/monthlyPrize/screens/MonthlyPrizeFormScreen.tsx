@@ -9,14 +9,13 @@ import { FormBody } from '@/components/form/FormBody';
 import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { requiredText } from '@/components/form/validators';
+import { parseInteger, requiredInteger, requiredText } from '@/components/form/validators';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { Notice } from '@/components/Notice';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { showSuccessToast } from '@/components/toasts';
-import { requiredInteger } from '@/features/gifts/requiredInteger';
 import { useMonthSummary, useSaveMonthlyPrize } from '../api/hooks';
 import { formatMonth } from '../months';
 
@@ -42,7 +41,7 @@ function MonthlyPrizeForm({ summary }: { summary: Schemas['MonthSummary'] }): Re
     initialValues,
     schema,
     onSubmit: async values => {
-      await savePrize.mutateAsync({ ...values, quantity: Number(values.quantity) });
+      await savePrize.mutateAsync({ ...values, quantity: parseInteger(values.quantity) });
       showSuccessToast(t('form.saved'));
       closeScreen();
     },

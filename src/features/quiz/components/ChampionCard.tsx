@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { Avatar } from '@/components/Avatar';
 import { Chip } from '@/components/Chip';
 import { GradientCard } from '@/components/GradientCard';
 import { Text } from '@/components/Text';
 import { useUserId } from '@/store/session';
 import { metals } from '@/theme/colors';
-import { PlayerAvatar } from './PlayerAvatar';
+
 import { PopIn } from './PopIn';
 
 interface ChampionCardProps {
@@ -25,7 +26,7 @@ export function ChampionCard({ member, reward }: ChampionCardProps): ReactElemen
         <View className="items-center gap-1">
           <Crown aria-hidden size={26} color={metals.gold.base} fill={metals.gold.base} />
           <View className="rounded-full border-2 p-1" style={{ borderColor: metals.gold.base }}>
-            <PlayerAvatar member={member} size={64} />
+            <Avatar member={member} size={64} />
           </View>
         </View>
       </PopIn>

@@ -3,11 +3,11 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
+import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatNumber } from '@/i18n/format';
 import { useUserId } from '@/store/session';
-import { PlayerAvatar } from './PlayerAvatar';
 
 export function TopScoreRow({ rank, score, member }: Schemas['QuizTopScore']): ReactElement {
   const { t } = useTranslation(['quiz', 'common']);
@@ -28,7 +28,7 @@ export function TopScoreRow({ rank, score, member }: Schemas['QuizTopScore']): R
       <Text variant="label" color="textMuted" className="min-w-5 text-center">
         {rank}
       </Text>
-      <PlayerAvatar member={member} size={36} />
+      <Avatar member={member} size={36} />
       <Text
         variant="bodyStrong"
         color={member ? 'text' : 'textMuted'}

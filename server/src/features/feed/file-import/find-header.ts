@@ -1,4 +1,5 @@
 import { AppError } from '../../../platform/errors.ts';
+import { foldText } from '../../../platform/search-words.ts';
 
 export const MAX_HEADER_ROW_NUMBER = 20;
 const MAX_COLUMN_COUNT = 100;
@@ -26,11 +27,7 @@ export interface Header {
 
 /** Ignores case, diacritics, punctuation and a wording such as "Số bình luận" or "Like count". */
 function normalizeHeader(cell: string): string {
-  return cell
-    .toLowerCase()
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replaceAll('đ', 'd')
+  return foldText(cell)
     .replace(/[^a-z]+/g, ' ')
     .trim()
     .replace(/^(so|total) | count$/g, '');

@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, sequencePrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
@@ -30,17 +30,21 @@ export const AUDIT_ACTIONS = [
   'posts_imported',
 ] as const;
 
-export const auditLog = pgTable('audit_log', {
-  id: sequencePrimaryKey(),
-  staffId: uuid()
-    .notNull()
-    .references(() => users.id),
-  action: text({ enum: AUDIT_ACTIONS }).notNull(),
-  targetId: uuid(),
-  /** The member whom the action concerns. A reference, so that the log copies no handle. */
-  memberId: uuid().references(() => users.id),
-  /** The title or code of the target at the time of the action. */
-  subject: text().notNull(),
-  reason: text(),
-  createdAt: instant().notNull(),
-});
+export const auditLog = pgTable(
+  'audit_log',
+  {
+    id: sequencePrimaryKey(),
+    staffId: uuid()
+      .notNull()
+      .references(() => users.id),
+    action: text({ enum: AUDIT_ACTIONS }).notNull(),
+    targetId: uuid(),
+    /** The member whom the action concerns. A reference, so that the log copies no handle. */
+    memberId: uuid().references(() => users.id),
+    /** The title or code of the target at the time of the action. */
+    subject: text().notNull(),
+    reason: text(),
+    createdAt: instant().notNull(),
+  },
+  table => [index().on(table.targetId), index().on(table.memberId)]
+);

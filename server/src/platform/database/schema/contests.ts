@@ -71,6 +71,9 @@ export const entries = pgTable(
   table => [
     unique().on(table.userId, table.contestId),
     index().on(table.photoId),
+    index()
+      .on(table.hiddenAt, table.id)
+      .where(sql`${table.hiddenAt} is not null`),
     index('entries_public_index')
       .on(table.contestId, table.submittedAt, table.id)
       .where(sql`${table.status} = 'approved' and ${table.hiddenAt} is null`),

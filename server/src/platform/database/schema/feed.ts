@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, uuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
@@ -19,5 +20,10 @@ export const groupPosts = pgTable(
     /** Once set, imports refresh only the counts, and keep the text and image that staff chose. */
     isEditedByStaff: boolean().notNull().default(false),
   },
-  table => [index().on(table.postedAt, table.id)]
+  table => [
+    index()
+      .on(table.hiddenAt, table.id)
+      .where(sql`${table.hiddenAt} is not null`),
+    index().on(table.postedAt, table.id),
+  ]
 );

@@ -39,6 +39,9 @@ export const setups = pgTable(
   table => [
     uniqueIndex().on(table.userId, table.clientId),
     index().on(table.coverId),
+    index()
+      .on(table.hiddenAt, table.id)
+      .where(sql`${table.hiddenAt} is not null`),
     index().on(table.heartCount, table.id),
     index().on(table.createdAt, table.id),
     index().on(table.gearCount, table.id),

@@ -52,6 +52,9 @@ export const users = pgTable(
     deletedAt: instant(),
   },
   table => [
+    index()
+      .on(table.suspendedAt, table.id)
+      .where(sql`${table.suspendedAt} is not null`),
     // Negated, so that one row comparison continues "highest score, then oldest account".
     index('users_points_board_index')
       .on(sql`(-${table.points})`, table.sequenceNumber)
