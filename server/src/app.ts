@@ -1,5 +1,3 @@
-import type { Context } from 'hono';
-import { except } from 'hono/combine';
 import type { Dependencies } from './platform/dependencies.ts';
 import { limitBodySize } from './platform/http/body-limit.ts';
 import { handleError } from './platform/http/error-handler.ts';
@@ -9,10 +7,7 @@ import { routes } from './routes.ts';
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-/** Upload routes set their own, larger limit. No other route reads a multipart body. */
-function isMultipart(context: Context): boolean {
-  return context.req.header('Content-Type')?.startsWith('multipart/form-data') ?? false;
-}
+const limitJsonSize = limitBodySize(MAX_JSON_BYTES);
 
 export function createApp(dependencies: Dependencies): Router {
   const app = createRouter();
@@ -25,11 +20,11 @@ export function createApp(dependencies: Dependencies): Router {
     await next();
   });
   app.use(logRequest);
-  app.on(
-    ['POST', 'PUT', 'PATCH', 'DELETE'],
-    '*',
-    except(isMultipart, limitBodySize(MAX_JSON_BYTES))
-  );
+  app.use((context, next) => {
+    // `readUploadedFile` applies its own, larger limit. No other API route reads a multipart body.
+    const isMultipart = context.req.header('Content-Type')?.startsWith('multipart/form-data');
+    return context.req.method === 'GET' || isMultipart ? next() : limitJsonSize(context, next);
+  });
   app.route('/', routes);
 
   app.notFound(context =>

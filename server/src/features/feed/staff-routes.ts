@@ -1,7 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { staffAccess } from '../../platform/http/access.ts';
-import { limitBodySize } from '../../platform/http/body-limit.ts';
-import { fileBody, MULTIPART_OVERHEAD_BYTES } from '../../platform/http/file-upload.ts';
+import { fileBody, readUploadedFile } from '../../platform/http/file-upload.ts';
 import { createPageSchema, TimeCursorQuery } from '../../platform/http/pagination.ts';
 import {
   createRouter,
@@ -16,8 +15,6 @@ import { createPost, updatePost } from './save-post.ts';
 import { ImportPreview, ImportResult, PostInput, StaffPost } from './schemas.ts';
 
 const MAX_IMPORT_BYTES = 1024 * 1024;
-
-const limitImportSize = limitBodySize(MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES);
 
 export const feedStaffRoutes = createRouter();
 
@@ -85,24 +82,21 @@ feedStaffRoutes.openapi(
 feedStaffRoutes.openapi(
   createRoute({
     ...staffAccess,
-    middleware: [staffAccess.middleware, limitImportSize] as const,
     method: 'post',
     path: '/staff/post-imports/preview',
     summary: 'Read an XLSX or CSV file of at most 1 MB and 500 posts, without storing it',
     request: { body: fileBody },
     responses: jsonResponses(ImportPreview),
   }),
-  async context =>
-    context.json(
-      await previewPostFile(context.var.dependencies, context.req.valid('form').file),
-      200
-    )
+  async context => {
+    const file = await readUploadedFile(context.req.raw, MAX_IMPORT_BYTES);
+    return context.json(await previewPostFile(context.var.dependencies, file), 200);
+  }
 );
 
 feedStaffRoutes.openapi(
   createRoute({
     ...staffAccess,
-    middleware: [staffAccess.middleware, limitImportSize] as const,
     method: 'post',
     path: '/staff/post-imports',
     summary: 'Add or update the posts in the valid rows of a previewed file',
@@ -111,7 +105,7 @@ feedStaffRoutes.openapi(
   }),
   async context => {
     const { dependencies, viewer } = context.var;
-    const { file } = context.req.valid('form');
+    const file = await readUploadedFile(context.req.raw, MAX_IMPORT_BYTES);
     return context.json(await importPostFile(dependencies, viewer.id, file), 200);
   }
 );

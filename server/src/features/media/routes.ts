@@ -5,9 +5,8 @@ import { processImage } from '../../core/media/process-image.ts';
 import { readPhotoFile } from '../../core/media/read-photo-file.ts';
 import { storePhoto } from '../../core/media/store-photo.ts';
 import { guestAccess, memberAccess } from '../../platform/http/access.ts';
-import { limitBodySize } from '../../platform/http/body-limit.ts';
 import { getClientAddress } from '../../platform/http/client-address.ts';
-import { fileBody, MULTIPART_OVERHEAD_BYTES } from '../../platform/http/file-upload.ts';
+import { fileBody, readUploadedFile } from '../../platform/http/file-upload.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit.ts';
 import { createRouter, errorResponses, jsonResponses } from '../../platform/http/router.ts';
 
@@ -27,10 +26,6 @@ export const mediaRoutes = createRouter();
 mediaRoutes.openapi(
   createRoute({
     ...memberAccess,
-    middleware: [
-      memberAccess.middleware,
-      limitBodySize(MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES),
-    ] as const,
     method: 'post',
     path: '/media',
     summary: 'Upload a JPEG, PNG or WebP photo of at most 20 MB and 64 megapixels',
@@ -40,9 +35,8 @@ mediaRoutes.openapi(
   async context => {
     const { dependencies, viewer } = context.var;
     await consumeRateLimit(dependencies, UPLOAD_LIMIT, viewer.id);
-    const image = await processImage(
-      Buffer.from(await context.req.valid('form').file.arrayBuffer())
-    );
+    const { content } = await readUploadedFile(context.req.raw, MAX_UPLOAD_BYTES);
+    const image = await processImage(content);
     return context.json(
       toPhoto(dependencies, await storePhoto(dependencies, viewer.id, image)),
       200

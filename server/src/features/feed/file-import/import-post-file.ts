@@ -3,6 +3,7 @@ import { recordStaffAction } from '../../../core/audit-log/record-staff-action.t
 import { groupPosts } from '../../../platform/database/schema/feed.ts';
 import type { Dependencies } from '../../../platform/dependencies.ts';
 import { AppError } from '../../../platform/errors.ts';
+import type { UploadedFile } from '../../../platform/http/file-upload.ts';
 import { createExcerpt } from '../excerpt.ts';
 import type { ImportPreview, ImportResult } from '../schemas.ts';
 import { upsertPosts } from '../upsert-posts.ts';
@@ -11,11 +12,9 @@ import { parsePostFile } from './parse-post-file.ts';
 /** Describes what `importPostFile` would do, and stores nothing. */
 export async function previewPostFile(
   { database }: Dependencies,
-  file: File
+  file: UploadedFile
 ): Promise<ImportPreview> {
-  const { rows, errors, missingColumns } = await parsePostFile(
-    Buffer.from(await file.arrayBuffer())
-  );
+  const { rows, errors, missingColumns } = await parsePostFile(file.content);
   const externalIds = rows.map(row => row.post.externalId);
   const existingPosts = await database
     .select({ externalId: groupPosts.externalId })
@@ -35,9 +34,9 @@ export async function previewPostFile(
 export async function importPostFile(
   { database, clock }: Dependencies,
   staffId: string,
-  file: File
+  file: UploadedFile
 ): Promise<ImportResult> {
-  const { rows } = await parsePostFile(Buffer.from(await file.arrayBuffer()));
+  const { rows } = await parsePostFile(file.content);
   if (rows.length === 0) throw new AppError(422, 'import_empty', 'Every row has an error.');
 
   await database.transaction(async transaction => {
