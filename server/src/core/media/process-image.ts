@@ -16,7 +16,7 @@ sharp.unblock({
 // No image is processed twice, so the operation cache would only retain memory.
 sharp.cache(false);
 
-/** sharp shares libuv's four threads with token verification and file reads, so it gets two. */
+/** sharp shares libuv's four threads with file reads and DNS lookups, so it gets two. */
 export const limitImageJob = pLimit(2);
 
 export interface ProcessedImage {

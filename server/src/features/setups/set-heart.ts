@@ -32,14 +32,17 @@ async function getHeartTarget(
   return target;
 }
 
-/** Reads again under both members' locks: a block, a deletion or a heart may have just committed. */
+/** Reads under both members' locks: a block, a deletion or a heart may have just committed. */
 async function lockHeartTarget(
   transaction: Transaction,
   senderId: string,
   setupId: string
 ): Promise<HeartTarget> {
-  const { ownerId } = await getHeartTarget(transaction, senderId, setupId);
-  const lockedUsers = await lockUsers(transaction, [senderId, ownerId]);
+  const owners = await transaction
+    .select({ id: setups.userId })
+    .from(setups)
+    .where(eq(setups.id, setupId));
+  const lockedUsers = await lockUsers(transaction, [senderId, ...owners.map(owner => owner.id)]);
   assertActiveUser(lockedUsers.find(user => user.id === senderId));
   return getHeartTarget(transaction, senderId, setupId);
 }

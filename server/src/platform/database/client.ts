@@ -23,11 +23,15 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('connect', client => client.on('error', () => undefined));
 
   const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // One instance per connection, because a new one starts with empty name caches.
+  const instancesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle never releases a pooled connection whose BEGIN fails, so an outage would drain the pool.
   database.transaction = async (runStatements, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client, DRIZZLE_OPTIONS).transaction(runStatements, config);
+      const instance = instancesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      instancesByClient.set(client, instance);
+      return await instance.transaction(runStatements, config);
     } finally {
       client.release();
     }

@@ -38,7 +38,9 @@ export async function readUploadedFile(
   if (Number(request.headers.get('Content-Length')) > maxByteCount + MULTIPART_OVERHEAD_BYTES)
     throw tooLargeError;
 
-  const chunks: Buffer[] = [];
+  // Pages that are never written take no memory, and no chunk outlives its copy.
+  const content = Buffer.allocUnsafeSlow(maxByteCount + 1);
+  let byteCount = 0;
   let name: string | undefined;
   try {
     const parser = busboy({
@@ -49,7 +51,7 @@ export async function readUploadedFile(
     });
     parser.on('file', (fieldName, file, { filename = '' }) => {
       if (fieldName === 'file') name = filename;
-      file.on('data', (chunk: Buffer) => chunks.push(chunk));
+      file.on('data', (chunk: Buffer) => (byteCount += chunk.copy(content, byteCount)));
       file.on('limit', () => process.nextTick(() => parser.destroy(tooLargeError)));
       // The parser fails with the same error, which rejects the pipeline.
       file.on('error', () => undefined);
@@ -61,8 +63,7 @@ export async function readUploadedFile(
       : new AppError(400, 'validation_failed', 'The body is not valid multipart/form-data.');
   }
 
-  const content = Buffer.concat(chunks);
-  if (content.length > maxByteCount) throw tooLargeError;
+  if (byteCount > maxByteCount) throw tooLargeError;
   if (name === undefined) throw new AppError(400, 'validation_failed', 'file: is required');
-  return { name, content };
+  return { name, content: content.subarray(0, byteCount) };
 }
