@@ -11,6 +11,7 @@ import { seedQuizzes } from './quizzes.ts';
 import { seedFeed } from './feed.ts';
 import { seedModeration } from './moderation.ts';
 import { seedMembers } from './members.ts';
+import { reorderTimelines } from './timelines.ts';
 
 const featureSeeds = [
   seedPoints,
@@ -35,6 +36,7 @@ export async function seedEmptyDatabase(realDependencies: Dependencies): Promise
       dependencies.clock.set(now);
       await seedFeature({ dependencies, now, userIds });
     }
+    await reorderTimelines({ dependencies, now, userIds });
   } catch (error) {
     // A partial seed would count as complete on the next start.
     await truncateTables(database);
