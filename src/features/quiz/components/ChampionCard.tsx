@@ -33,7 +33,13 @@ export function ChampionCard({ member, reward }: ChampionCardProps): ReactElemen
       <Text variant="label" color="onDarkMuted" className="mt-1">
         {t(isViewer ? 'result.youWon' : 'result.champion')}
       </Text>
-      <Text variant="heading" color="onDark" className="text-center">
+      <Text
+        variant="heading"
+        color="onDark"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="max-w-full"
+      >
         {member ? `@${member.handle}` : t('common:anonymousMember')}
       </Text>
       <Chip tone="primary" label={t('result.reward', { points: reward })} className="mt-1" />

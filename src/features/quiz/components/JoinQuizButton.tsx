@@ -19,7 +19,7 @@ export function JoinQuizButton({ quiz }: { quiz: Schemas['QuizSummary'] }): Reac
   const joinQuiz = useJoinQuiz(quiz.id);
   const isStaff = useAccount().data?.role === 'staff';
 
-  function joinOrEnter(): void {
+  function joinOrOpenQuiz(): void {
     const startsSoon = Date.parse(quiz.startsAt) - getServerTime() < WAITING_ROOM_LEAD_MS;
     if (quiz.hasJoined || startsSoon) navigation.navigate('QuizLive', { quizId: quiz.id });
     else joinQuiz.mutate();
@@ -38,7 +38,7 @@ export function JoinQuizButton({ quiz }: { quiz: Schemas['QuizSummary'] }): Reac
       isDisabled={isStaff}
       isLoading={joinQuiz.isPending}
       requiresConnection
-      onPress={() => runAsMember(joinOrEnter)}
+      onPress={() => runAsMember(joinOrOpenQuiz)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { limits } from '@/api/generated/limits';
@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { TextField } from '@/components/form/TextField';
 import type { Form } from '@/components/form/useForm';
 import { IconButton } from '@/components/IconButton';
+import { ConfirmSheet } from '@/components/sheets/ConfirmSheet';
 import { Text } from '@/components/Text';
 import { OPTION_LETTERS } from '../optionLetters';
 import type { QuizFormValues } from '../quizFormValues';
@@ -22,6 +23,7 @@ interface QuestionFieldsProps {
 
 export function QuestionFields({ form, index }: QuestionFieldsProps): ReactElement {
   const { t } = useTranslation('quiz');
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { questions } = form.values;
   const path = `questions.${index}`;
   const number = index + 1;
@@ -31,6 +33,17 @@ export function QuestionFields({ form, index }: QuestionFieldsProps): ReactEleme
     const reordered = [...otherQuestions];
     reordered.splice(index - 1, 0, ...questions.slice(index, index + 1));
     void form.setFieldValue('questions', reordered);
+  }
+
+  function removeQuestion(): void {
+    setIsConfirmingRemoval(false);
+    void form.setFieldValue('questions', otherQuestions);
+  }
+
+  function requestRemoval(): void {
+    const question = questions[index];
+    if (question?.text || question?.options.some(Boolean)) setIsConfirmingRemoval(true);
+    else removeQuestion();
   }
 
   return (
@@ -47,11 +60,7 @@ export function QuestionFields({ form, index }: QuestionFieldsProps): ReactEleme
           />
         )}
         {questions.length > 1 && (
-          <IconButton
-            icon={Trash}
-            label={t('form.remove', { number })}
-            onPress={() => void form.setFieldValue('questions', otherQuestions)}
-          />
+          <IconButton icon={Trash} label={t('form.remove', { number })} onPress={requestRemoval} />
         )}
       </View>
       <TextField
@@ -75,6 +84,14 @@ export function QuestionFields({ form, index }: QuestionFieldsProps): ReactEleme
         label={t('form.correctOption')}
         choices={optionChoices}
       />
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={t('form.removeTitle', { number })}
+          message={t('form.removeMessage')}
+          action={{ label: t('form.removeConfirm'), variant: 'danger', onPress: removeQuestion }}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
     </Card>
   );
 }

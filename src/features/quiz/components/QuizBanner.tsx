@@ -16,17 +16,17 @@ export function QuizBanner({ quiz }: { quiz: Schemas['QuizSummary'] }): ReactEle
   const { t } = useTranslation('quiz');
   return (
     <GradientCard gradient="prize" className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-start gap-3">
         <View className="flex-1 items-start gap-1.5">
           <Chip
             tone="primary"
             label={quiz.state === 'live' ? t('states.live') : formatDateTime(quiz.startsAt)}
           />
-          <Text variant="title" color="onDark" role="heading">
+          <Text variant="heading" color="onDark" role="heading">
             {quiz.title}
           </Text>
         </View>
-        <Coin icon={Zap} metal="lime" size={64} />
+        <Coin icon={Zap} metal="lime" size={56} />
       </View>
       <Text variant="bodyStrong" color="onDarkMuted">
         {t('lobby.reward', { points: quiz.championReward })}

@@ -25,6 +25,7 @@ export function QuizRow({ quiz, children }: QuizRowProps): ReactElement {
     <Card>
       <Touchable
         label={quiz.title}
+        aria-valuetext={`${t(`states.${quiz.state}`)}, ${formatDateTime(quiz.startsAt)}`}
         onPress={() => navigation.navigate('QuizResult', { quizId: quiz.id })}
         className="flex-row gap-3 p-3"
       >

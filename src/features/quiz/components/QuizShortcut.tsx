@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
-import Zap from 'lucide-react-native/icons/zap';
+import Radio from 'lucide-react-native/icons/radio';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getServerTime } from '@/api/serverClock';
@@ -27,7 +27,7 @@ export function QuizShortcut(): ReactElement {
 
   return (
     <ShortcutTile
-      icon={Zap}
+      icon={Radio}
       title={t('shortcut.title')}
       status={getStatus()}
       onPress={() => navigation.navigate('QuizLobby')}

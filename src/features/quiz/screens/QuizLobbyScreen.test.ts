@@ -22,14 +22,22 @@ async function joinLiveQuiz() {
 }
 
 describe('a member', () => {
-  it('joins ahead of time and is reminded five minutes before the start', async () => {
-    const quiz = await server.runFactory('createQuiz');
-    const { reminders } = await openLobby();
+  it('joins ahead of time', async () => {
+    await server.runFactory('createQuiz');
+    await openLobby();
 
     await pressButton('Join');
-    await act(async () => fireEvent(screen.getByLabelText('Remind me'), 'valueChange', true));
 
     expect(await screen.findByText('1 player')).toBeOnTheScreen();
+  });
+
+  it('is reminded five minutes before the start', async () => {
+    const quiz = await server.runFactory('createQuiz');
+    const { reminders } = await openLobby();
+    const reminderSwitch = await screen.findByLabelText('Remind me');
+
+    await act(async () => fireEvent(reminderSwitch, 'valueChange', true));
+
     await waitFor(() => expect(reminders.scheduled.has('quiz')).toBe(true));
     const leadMinutes = (Date.parse(quiz.startsAt) - reminders.scheduled.get('quiz').time) / 60_000;
     expect(leadMinutes).toBeCloseTo(5, 0);
@@ -108,19 +116,23 @@ describe('staff', () => {
     expect(await screen.findByRole('button', { name: 'Cable night' })).toBeOnTheScreen();
   });
 
-  it('reorders and removes questions', async () => {
+  it.each([
+    ['reorders questions', ['Move question 2 up'], [1, 0]],
+    ['removes a question after confirmation', ['Remove question 1', 'Remove question'], [1]],
+  ])('%s', async (_name, buttonNames, expectedIndexes) => {
     const quiz = await server.runFactory('createQuiz');
     await openStaffQuizzes();
 
     await pressButton('Edit');
-    await pressButton('Move question 2 up');
-    await pressButton('Remove question 2');
+    for (const name of buttonNames) await pressButton(name);
     await pressButton('Save');
     await screen.findByText('Quiz saved');
 
     const staff = await server.runFactory('createStaff');
     const { questions } = await server.request(staff, 'GET', `/staff/quizzes/${quiz.id}`);
-    expect(questions.map(({ text }) => text)).toEqual([quiz.questions[1].text]);
+    expect(questions.map(({ text }) => text)).toEqual(
+      expectedIndexes.map(index => quiz.questions[index].text)
+    );
   });
 
   it('cancels a quiz with a reason', async () => {
