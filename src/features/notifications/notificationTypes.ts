@@ -26,7 +26,7 @@ const openContest: OpenTarget = (navigation, contestId) =>
 const openEntries: OpenTarget = navigation => navigation.navigate('MyEntries');
 const openGiveaway: OpenTarget = (navigation, giveawayId) =>
   navigation.navigate('GiveawayDetail', { giveawayId });
-const openQuizLobby: OpenTarget = navigation => navigation.navigate('QuizLobby');
+
 const openQuizResult: OpenTarget = (navigation, quizId) =>
   navigation.navigate('QuizResult', { quizId });
 const openDeliveries: OpenTarget = navigation => navigation.navigate('MyDeliveries');
@@ -47,7 +47,7 @@ export const notificationTypes: Record<
   giveaway_opened: { icon: Ticket, tone: 'accent', openTarget: openGiveaway },
   giveaway_cancelled: { icon: Ban, tone: 'warning', openTarget: openGiveaway },
   giveaway_won: { icon: Trophy, tone: 'rank', openTarget: openGiveaway },
-  quiz_cancelled: { icon: Ban, tone: 'warning', openTarget: openQuizLobby },
+  quiz_cancelled: { icon: Ban, tone: 'warning', openTarget: openQuizResult },
   quiz_won: { icon: Trophy, tone: 'rank', openTarget: openQuizResult },
   monthly_won: { icon: Trophy, tone: 'rank', openTarget: openDeliveries },
   delivery_shipped: { icon: Truck, tone: 'success', openTarget: openDeliveries },
@@ -63,4 +63,11 @@ export const notificationTypes: Record<
 
 export function getNotificationTitle({ type, subject }: Notification): string {
   return i18n.t(`notifications:types.${type}`, { subject });
+}
+
+/** A reason or a prize explains itself, but a tracking code needs a label. */
+export function getNotificationDetail({ type, detail }: Notification): string | null {
+  return type === 'delivery_shipped' && detail !== null
+    ? i18n.t('notifications:trackingCode', { code: detail })
+    : detail;
 }

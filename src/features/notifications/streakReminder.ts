@@ -1,9 +1,9 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Schemas } from '@/api/types';
 import { useAccountValue } from '@/store/accountValues';
 
-const HOUR_MS = 60 * 60 * 1000;
 /** 20:00 in Vietnam, which leaves four hours to check in. */
-const LEAD_TIME_MS = 4 * HOUR_MS;
+const LEAD_TIME_MS = 4 * millisecondsInHour;
 
 type CheckInState = Pick<Schemas['Account'], 'streak' | 'hasCheckedInToday' | 'dayEndsAt'>;
 
@@ -26,6 +26,6 @@ export function getNextStreakReminder(
   const todayMs = Date.parse(dayEndsAt) - LEAD_TIME_MS;
   if (!hasCheckedInToday && todayMs > nowMs) return { timeMs: todayMs, streak };
 
-  const tomorrowMs = todayMs + 24 * HOUR_MS;
+  const tomorrowMs = todayMs + millisecondsInDay;
   return tomorrowMs > nowMs ? { timeMs: tomorrowMs, streak: hasCheckedInToday ? streak : 0 } : null;
 }

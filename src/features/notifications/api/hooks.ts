@@ -11,7 +11,7 @@ import type { Schemas } from '@/api/types';
 import { useServices } from '@/services/services';
 import { useUserId } from '@/store/session';
 
-export const notificationKeys = {
+const notificationKeys = {
   all: ['notifications'] as const,
   list: () => [...notificationKeys.all, 'list'] as const,
   unread: (userId: string | null) => [...notificationKeys.all, 'unread', userId] as const,

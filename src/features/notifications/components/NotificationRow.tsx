@@ -8,7 +8,11 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatTimeAgo } from '@/i18n/format';
-import { getNotificationTitle, notificationTypes } from '../notificationTypes';
+import {
+  getNotificationDetail,
+  getNotificationTitle,
+  notificationTypes,
+} from '../notificationTypes';
 
 export function NotificationRow({
   notification,
@@ -17,10 +21,12 @@ export function NotificationRow({
 }): ReactElement {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const { type, targetId, detail, createdAt, isRead } = notification;
+  const { type, targetId, createdAt, isRead } = notification;
   const { icon, tone, openTarget } = notificationTypes[type];
   const title = getNotificationTitle(notification);
-  const label = [!isRead && t('inbox.new'), title, detail].filter(Boolean).join(', ');
+  const detail = getNotificationDetail(notification);
+  const timeAgo = formatTimeAgo(createdAt, getServerTime());
+  const label = [!isRead && t('inbox.new'), title, detail, timeAgo].filter(Boolean).join(', ');
 
   return (
     <Touchable
@@ -33,7 +39,7 @@ export function NotificationRow({
         <Text variant={isRead ? 'body' : 'bodyStrong'}>{title}</Text>
         {detail !== null && <Text color="textMuted">{detail}</Text>}
         <Text variant="caption" color="textMuted">
-          {formatTimeAgo(createdAt, getServerTime())}
+          {timeAgo}
         </Text>
       </View>
       {!isRead && <View className="mt-2 size-2 rounded-full bg-progress" />}

@@ -10,7 +10,7 @@ export function useNotificationAlerts(): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
   const { data: summary } = useUnreadSummary();
-  /** Null until this account's first summary, whose alert is old news. */
+  /** Null until this account's first summary, whose alert predates the launch and is not shown. */
   const lastAlertId = useRef<number | null>(null);
 
   // What a notification reports, such as an approval, has also changed the screen's data.

@@ -55,3 +55,15 @@ it('asks a guest to sign in', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('opens a cancelled quiz from its notification', async () => {
+  const { id } = await server.runFactory('createQuiz');
+  const staff = await server.runFactory('createStaff');
+  await server.request(member, 'post', `/quizzes/${id}/players`);
+  await server.request(staff, 'post', `/staff/quizzes/${id}/cancellation`, { reason: 'Holiday' });
+  await renderApp(server, { user: member, link: 'notifications' });
+
+  await pressButton(/Holiday/);
+
+  expect(await screen.findByText('Reason: Holiday')).toBeOnTheScreen();
+});
