@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
-import { CARD_CLASS_NAME } from '@/components/Card';
+import { Card, CARD_CLASS_NAME } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -19,8 +19,14 @@ export function AccountCard({ account }: { account: Schemas['Account'] }): React
   const navigation = useNavigation();
   const { id, handle, avatarUrl, points, isSuspended } = account;
 
-  if (!handle)
-    return <Button label={t('finishRegistration')} onPress={() => navigation.navigate('SignIn')} />;
+  if (!handle) {
+    return (
+      <Card className="gap-3 p-3.5">
+        <Text color="textMuted">{t('registrationPrompt')}</Text>
+        <Button label={t('finishRegistration')} onPress={() => navigation.navigate('SignIn')} />
+      </Card>
+    );
+  }
 
   const pointsLabel = t('common:points', { count: points });
   return (

@@ -27,7 +27,22 @@ it('shows how many addresses the member has', async () => {
   ).toBeOnTheScreen();
 });
 
-it('tells a suspended member why, and still exports their data', async () => {
+it('lets a member who left registration finish it', async () => {
+  await renderApp(server, { link: 'me' });
+  await pressButton('Sign in');
+  await fillField('Email', 'linh@example.com');
+  await pressButton('Send code');
+  await screen.findByText('Check your email');
+  await fillField('6-digit code', await server.getSignInCode('linh@example.com'));
+  await screen.findByLabelText('Handle');
+  await pressButton('Close');
+
+  await pressButton('Finish signing up');
+
+  expect(await screen.findByLabelText('Handle')).toBeOnTheScreen();
+});
+
+it('exports the data of a suspended member', async () => {
   await server.runFactory('suspendMember', { userId: member.id });
   const { files } = await renderApp(server, { user: member, link: 'me' });
   await screen.findByText(/Your account is suspended/);
@@ -47,9 +62,8 @@ it('enables deletion only once the word is typed', async () => {
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeEnabled();
 });
 
-it('offers Retry when a deletion fails, and cancels reminders when it succeeds', async () => {
-  const { reminders } = await renderApp(server, { user: member, link: 'me/delete' });
-  await reminders.schedule({ id: 'quiz' });
+it('offers Retry when a deletion fails', async () => {
+  await renderApp(server, { user: member, link: 'me/delete' });
   await server.failRequests('DELETE /me', 'server-error');
 
   await fillField('Type DELETE to confirm', 'DELETE');
@@ -57,6 +71,16 @@ it('offers Retry when a deletion fails, and cancels reminders when it succeeds',
   await pressButton('Retry');
 
   expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+});
+
+it('cancels every reminder on deletion', async () => {
+  const { reminders } = await renderApp(server, { user: member, link: 'me/delete' });
+  await reminders.schedule({ id: 'quiz' });
+
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete my account');
+
+  await screen.findByText('Your account was deleted');
   expect(reminders.scheduled.size).toBe(0);
 });
 

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 import { object } from 'yup';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useForm } from '@/components/form/useForm';
@@ -9,7 +11,13 @@ import { CODE_LENGTH, CodeInput } from './CodeInput';
 import { ResendCodeButton } from './ResendCodeButton';
 import { SignInStep } from './SignInStep';
 
-export function CodeStep({ email }: { email: string }): ReactElement {
+interface CodeStepProps {
+  email: string;
+  /** Called for Android's back button, which would otherwise close sign-in. */
+  onBack: () => void;
+}
+
+export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation('auth');
   const verifyCode = useVerifyCode();
   const form = useForm({
@@ -17,6 +25,16 @@ export function CodeStep({ email }: { email: string }): ReactElement {
     schema: object(),
     onSubmit: ({ code }) => verifyCode.mutateAsync({ email, code }),
   });
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack])
+  );
 
   async function changeCode(code: string): Promise<void> {
     if (code === form.values.code || form.isSubmitting) return;

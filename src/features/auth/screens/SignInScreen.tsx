@@ -50,7 +50,7 @@ export function SignInScreen(): ReactElement {
     return (
       <Screen>
         <Header onBack={() => setIsCodeSent(false)} />
-        <CodeStep email={email} />
+        <CodeStep email={email} onBack={() => setIsCodeSent(false)} />
       </Screen>
     );
   }
