@@ -9,9 +9,9 @@ import { requiredPhoto } from '@/features/photos/requiredPhoto';
 import { i18n } from '@/i18n/i18n';
 
 const DEFAULT_DURATION_DAYS = 14;
-const maxPrizeCount = limits.ResultsInput.entryIds;
+const MAX_PRIZE_COUNT = limits.ResultsInput.entryIds;
 
-export interface ContestFormValues {
+interface ContestFormValues {
   coverUri: string;
   title: string;
   prizes: string;
@@ -25,8 +25,8 @@ export const contestSchema = object({
   title: requiredText(limits.ContestInput.title),
   prizes: requiredText(limits.ContestInput.prizes).test(
     'prizeCount',
-    () => i18n.t('contests:form.tooManyPrizes', { max: maxPrizeCount }),
-    (prizes = '') => prizes.split('\n').filter(line => line.trim()).length <= maxPrizeCount
+    () => i18n.t('contests:form.tooManyPrizes', { max: MAX_PRIZE_COUNT }),
+    (prizes = '') => prizes.split('\n').filter(line => line.trim()).length <= MAX_PRIZE_COUNT
   ),
   rulesMd: requiredText(limits.ContestInput.rulesMd),
   endsAt: date().min(ref('startsAt'), () => i18n.t('errors.invalid_deadline')),

@@ -8,7 +8,7 @@ import { i18n } from '@/i18n/i18n';
 /** The server adds a missing `https://`. */
 const LINK_PATTERN = /^(https:\/\/\S+|[\w.-]+\.\w+\/\S*)$/i;
 
-export interface PostFormValues {
+interface PostFormValues {
   permalink: string;
   excerpt: string;
   likes: string;

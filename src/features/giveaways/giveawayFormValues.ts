@@ -10,7 +10,7 @@ import { i18n } from '@/i18n/i18n';
 
 const DEFAULT_DURATION_DAYS = 7;
 
-export interface GiveawayFormValues {
+interface GiveawayFormValues {
   imageUri: string;
   title: string;
   prize: string;

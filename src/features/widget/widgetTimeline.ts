@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
 import { getRankProgress, getRankTitleName } from '@/features/ranks/rankTitles';
@@ -6,13 +7,12 @@ import { i18n } from '@/i18n/i18n';
 import type { WidgetContent, WidgetEntry } from '@/services/widget';
 
 const APP_URL = 'deskglow://';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 type Contest = Schemas['ContestSummary'];
 
 /** A streak survives until the end of the first Vietnamese day without a check-in. */
 function getStreakEndMs({ dayEndsAt, hasCheckedInToday }: Schemas['Account']): number {
-  return Date.parse(dayEndsAt) + (hasCheckedInToday ? DAY_MS : 0);
+  return Date.parse(dayEndsAt) + (hasCheckedInToday ? millisecondsInDay : 0);
 }
 
 function describeMember(account: Schemas['Account'], timeMs: number): WidgetContent['member'] {

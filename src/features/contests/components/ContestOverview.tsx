@@ -26,7 +26,14 @@ function ContestStatus({ contest }: ContestProps): ReactElement | null {
   const { t } = useTranslation('contests');
   switch (getContestPhase(contest)) {
     case 'upcoming':
-      return <Countdown deadline={contest.startsAt} />;
+      return (
+        <View className="gap-1.5">
+          <Text variant="label" color="textMuted">
+            {t('detail.opensIn')}
+          </Text>
+          <Countdown deadline={contest.startsAt} />
+        </View>
+      );
     case 'open':
       return <Countdown deadline={contest.endsAt} />;
     case 'judging':

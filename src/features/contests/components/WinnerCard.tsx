@@ -19,7 +19,7 @@ function WinnerCaption({ rank, entry }: Schemas['ContestWinner']): ReactElement 
       <Text variant="bodyStrong" color={entry ? 'text' : 'textMuted'} numberOfLines={2}>
         {entry?.title ?? t('detail.unavailableWinner')}
       </Text>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" numberOfLines={1}>
         {caption}
       </Text>
     </>
@@ -29,6 +29,7 @@ function WinnerCaption({ rank, entry }: Schemas['ContestWinner']): ReactElement 
   return (
     <Touchable
       label={caption}
+      aria-valuetext={entry.title}
       onPress={() => navigation.navigate('Profile', { userId: entry.member.id })}
       className="min-h-11 flex-1 justify-center"
     >

@@ -32,7 +32,7 @@ export function PendingEntryCard({ entry, onReject }: PendingEntryCardProps): Re
         size="full"
         className="aspect-[4/3] rounded-inner"
       />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-baseline gap-3">
         <Text variant="subheading" className="flex-1">
           {entry.title}
         </Text>

@@ -5,13 +5,13 @@ import type { Schemas } from '@/api/types';
 import type { LocalFile } from '@/services/photos';
 
 const staffPostKeys = {
-  list: ['staff', 'posts', 'list'] as const,
+  list: () => ['staff', 'posts', 'list'] as const,
   detail: (postId: string) => ['staff', 'posts', 'detail', postId] as const,
 };
 
 export function useStaffPosts(): PagedQuery<Schemas['StaffPost']> {
   const api = useApi();
-  return usePagedQuery(staffPostKeys.list, cursor =>
+  return usePagedQuery(staffPostKeys.list(), cursor =>
     api.get('/staff/posts', { query: { cursor } })
   );
 }

@@ -12,7 +12,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { PostCounts } from './PostCounts';
 
-const statusTones = { new: 'accent', updated: 'neutral', skipped: 'danger' } as const;
+const toneByStatus = { new: 'accent', updated: 'neutral', skipped: 'danger' } as const;
 
 interface ImportPreviewProps {
   fileName: string;
@@ -35,7 +35,7 @@ function PreviewRow({
         <Text variant="label" color="textMuted">
           {t('import.row', { rowNumber: row.rowNumber })}
         </Text>
-        <Chip tone={statusTones[status]} label={t(`import.${status}`)} />
+        <Chip tone={toneByStatus[status]} label={t(`import.${status}`)} />
       </View>
       <Text>{isError ? t(`rowErrors.${row.code}`, { value: row.value }) : row.excerpt}</Text>
       {!isError && <PostCounts counts={row} />}

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { type Counts, describeCounts, formatCompactCount, listKnownCounts } from '../postCounts';
 
-const icons = { likes: ThumbsUp, comments: MessageCircle, shares: Repeat2 };
+const iconByCountName = { likes: ThumbsUp, comments: MessageCircle, shares: Repeat2 };
 
 export function PostCounts({ counts }: { counts: Counts }): ReactElement | null {
   const knownCounts = listKnownCounts(counts);
@@ -20,7 +20,7 @@ export function PostCounts({ counts }: { counts: Counts }): ReactElement | null 
     >
       {knownCounts.map(({ name, count }) => (
         <View key={name} className="flex-row items-center gap-1.5">
-          <Icon icon={icons[name]} size={16} color="textMuted" />
+          <Icon icon={iconByCountName[name]} size={16} color="textMuted" />
           <Text variant="label" color="textMuted">
             {formatCompactCount(count)}
           </Text>

@@ -15,14 +15,24 @@ async function openStaffFeed(fileContent = '') {
   await renderApp(server, { user, link: 'staff/feed', services: { files } });
 }
 
-it('shows the known counts and opens the original post', async () => {
-  const { permalink } = await server.runFactory('createPost', { likes: 1240, shares: null });
+it('shows only the known counts', async () => {
+  await server.runFactory('createPost', { likes: 1240, shares: null });
+
+  await renderApp(server, { link: 'feed' });
+
+  expect(
+    await screen.findByRole('link', { name: 'My new desk, Just now, 1,240 likes, 3 comments' })
+  ).toBeOnTheScreen();
+  expect(screen.getByText('1.2K')).toBeOnTheScreen();
+});
+
+it('opens the original post', async () => {
+  const { permalink } = await server.runFactory('createPost');
   await renderApp(server);
 
   await pressButton(/^Group feed/);
-  await pressControl('link', 'My new desk, Just now, 1,240 likes, 3 comments');
+  await pressControl('link', /^My new desk/);
 
-  expect(screen.getByText('1.2K')).toBeOnTheScreen();
   expect(mockOpenedUrls).toEqual([permalink]);
 });
 

@@ -45,7 +45,11 @@ export function FeedScreen(): ReactElement {
           action:
             tab === 'hot'
               ? { label: t('empty.hot.action'), onPress: () => setTab('latest') }
-              : { label: t('common:actions.refresh'), onPress: () => void query.refetch() },
+              : {
+                  label: t('common:actions.refresh'),
+                  variant: 'secondary',
+                  onPress: () => void query.refetch(),
+                },
         }}
       />
       {menuPost && (

@@ -1,24 +1,32 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { Text } from '@/components/Text';
 import { formatDate, formatDateTime } from '@/i18n/format';
+import { i18n } from '@/i18n/i18n';
 
 /** The time of the draw and the ticket count. */
+export function formatGiveawayCaption({
+  status,
+  endsAt,
+  ticketCount,
+}: Schemas['GiveawaySummary']): string {
+  const countLabel = i18n.t('giveaways:ticketCount', { count: ticketCount });
+  if (status === 'cancelled') return countLabel;
+  const timeLabel =
+    status === 'drawn'
+      ? i18n.t('giveaways:drawnOn', { date: formatDate(endsAt) })
+      : i18n.t('giveaways:drawsAt', { time: formatDateTime(endsAt) });
+  return `${timeLabel} · ${countLabel}`;
+}
+
 export function GiveawayCaption({
-  giveaway: { status, endsAt, ticketCount },
+  giveaway,
 }: {
   giveaway: Schemas['GiveawaySummary'];
 }): ReactElement {
-  const { t } = useTranslation('giveaways');
-  const countLabel = t('ticketCount', { count: ticketCount });
-  const timeLabel =
-    status === 'drawn'
-      ? t('drawnOn', { date: formatDate(endsAt) })
-      : t('drawsAt', { time: formatDateTime(endsAt) });
   return (
     <Text variant="caption" color="textMuted">
-      {status === 'cancelled' ? countLabel : `${timeLabel} · ${countLabel}`}
+      {formatGiveawayCaption(giveaway)}
     </Text>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/Card';
@@ -10,7 +9,8 @@ import { RemotePhoto } from '@/components/RemotePhoto';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/components/tones';
 import { Touchable } from '@/components/Touchable';
-import { GiveawayCaption } from './GiveawayCaption';
+import { i18n } from '@/i18n/i18n';
+import { formatGiveawayCaption, GiveawayCaption } from './GiveawayCaption';
 
 const toneByStatus: Record<Schemas['GiveawayStatus'], Tone> = {
   open: 'primary',
@@ -25,23 +25,26 @@ interface GiveawayRowProps {
   children?: ReactNode;
 }
 
-function OutcomeChip({ giveaway }: GiveawayRowProps): ReactElement {
-  const { t } = useTranslation('giveaways');
-  const { status, winnerTicketIndex: index, ownTicketIndexes } = giveaway;
-  if (index === null) return <Chip tone={toneByStatus[status]} label={t(`statuses.${status}`)} />;
-  return ownTicketIndexes.includes(index) ? (
-    <Chip tone="primary" icon={Trophy} label={t('winner.you')} />
-  ) : (
-    <Chip tone="rank" icon={Trophy} label={t('winner.ticket', { index })} />
-  );
+function getOutcomeChip({
+  status,
+  winnerTicketIndex: index,
+  ownTicketIndexes,
+}: Schemas['GiveawaySummary']): ComponentProps<typeof Chip> {
+  if (index === null)
+    return { tone: toneByStatus[status], label: i18n.t(`giveaways:statuses.${status}`) };
+  return ownTicketIndexes.includes(index)
+    ? { tone: 'primary', icon: Trophy, label: i18n.t('giveaways:winner.you') }
+    : { tone: 'rank', icon: Trophy, label: i18n.t('giveaways:winner.ticket', { index }) };
 }
 
 export function GiveawayRow({ giveaway, children }: GiveawayRowProps): ReactElement {
   const navigation = useNavigation();
+  const outcomeChip = getOutcomeChip(giveaway);
   return (
     <Card className="gap-3 p-3">
       <Touchable
         label={giveaway.title}
+        aria-valuetext={`${outcomeChip.label}, ${formatGiveawayCaption(giveaway)}`}
         onPress={() => navigation.navigate('GiveawayDetail', { giveawayId: giveaway.id })}
         className="flex-row items-center gap-3"
       >
@@ -51,7 +54,7 @@ export function GiveawayRow({ giveaway, children }: GiveawayRowProps): ReactElem
             {giveaway.title}
           </Text>
           <GiveawayCaption giveaway={giveaway} />
-          <OutcomeChip giveaway={giveaway} />
+          <Chip {...outcomeChip} />
         </View>
       </Touchable>
       {children}

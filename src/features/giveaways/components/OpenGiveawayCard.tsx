@@ -10,7 +10,7 @@ import { RemotePhoto } from '@/components/RemotePhoto';
 import { Text } from '@/components/Text';
 import { TimeLeftChip } from '@/components/TimeLeftChip';
 import { Touchable } from '@/components/Touchable';
-import { GiveawayCaption } from './GiveawayCaption';
+import { formatGiveawayCaption, GiveawayCaption } from './GiveawayCaption';
 import { PrizeLine } from './PrizeLine';
 
 export function OpenGiveawayCard({
@@ -25,6 +25,7 @@ export function OpenGiveawayCard({
   return (
     <Touchable
       label={giveaway.title}
+      aria-valuetext={`${giveaway.prize}, ${formatGiveawayCaption(giveaway)}`}
       onPress={() => navigation.navigate('GiveawayDetail', { giveawayId: giveaway.id })}
       className={CARD_CLASS_NAME}
     >
