@@ -2,7 +2,6 @@ import { callServer } from '../preview';
 import { captureScreens } from './captureScreens';
 
 captureScreens('sign-in', { path: 'me' }, async ({ page, t, pressButton, capture }) => {
-  await capture('me-guest');
   await pressButton(t('auth:signIn'));
   await capture('sign-in-email');
 
@@ -16,4 +15,7 @@ captureScreens('sign-in', { path: 'me' }, async ({ page, t, pressButton, capture
   await page.getByLabel(t('auth:code.label')).fill(code);
   await pressButton(t('auth:registration.submit'));
   await capture('sign-in-registration');
+
+  await pressButton(t('actions.close'));
+  await capture('me-unregistered');
 });

@@ -13,6 +13,11 @@ captureScreens(
     await scrollBy(2000);
     await capture('contest-entries');
     await pressButton(t('actions.back'));
+    await pressTab(t('contests:phases.upcoming'));
+    await pressButton('Phủ xanh góc máy');
+    await capture('contest-upcoming');
+    await pressButton(t('actions.back'));
+
     await pressTab(t('contests:phases.finished'));
     await capture('contests-finished');
     await pressButton('Góc máy của năm');
@@ -31,6 +36,14 @@ captureScreens('list states', {}, async ({ page, t, pressTab, capture }) => {
   await pressTab(t('contests:phases.open'));
   await page.context().setOffline(true);
   await capture('contests-offline');
+});
+
+captureScreens('timeout', {}, async ({ page, t, pressButton, capture }) => {
+  await page.route(`${process.env.E2E_API_URL}/contests/*`, () => undefined);
+  await pressButton(OPEN_CONTEST);
+  await capture('contest-loading');
+  await page.getByText(t('errors.timeout')).waitFor();
+  await capture('contest-timeout');
 });
 
 captureScreens('entry form', { role: 'member' }, async ({ page, t, pressButton, capture }) => {

@@ -13,8 +13,6 @@ captureScreens('feed', { path: 'feed' }, async ({ t, pressButton, pressTab, capt
   await capture('feed-menu');
 });
 
-captureScreens('shortcut', {}, ({ capture }) => capture('feed-shortcut'));
-
 captureScreens(
   'post form',
   { role: 'staff', path: 'staff/feed' },

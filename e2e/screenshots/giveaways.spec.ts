@@ -14,10 +14,6 @@ function overrideGiveawayDetail(page, fields) {
   });
 }
 
-captureScreens('giveaway shortcut', { role: 'member' }, ({ capture }) =>
-  capture('giveaway-shortcut')
-);
-
 captureScreens(
   'open giveaways',
   { role: 'member', path: 'giveaways' },

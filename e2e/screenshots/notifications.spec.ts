@@ -9,3 +9,7 @@ captureScreens(
     await capture('notification-settings');
   }
 );
+
+captureScreens('inbox as a guest', { path: 'notifications' }, ({ capture }) =>
+  capture('inbox-guest')
+);

@@ -31,13 +31,10 @@ const createResult = fields => ({
 captureScreens(
   'lobby and result',
   { role: 'member', path: 'quiz' },
-  async ({ t, pressButton, capture }) => {
+  async ({ pressButton, capture }) => {
     await capture('quiz-lobby');
     await pressButton('Màn hình và âm thanh');
     await capture('quiz-result');
-    await pressButton(t('actions.back'));
-    await pressButton(t('actions.back'));
-    await capture('quiz-shortcut');
   }
 );
 
@@ -104,5 +101,7 @@ captureScreens(
     await capture('staff-quiz-form');
     await page.getByText(t('quiz:form.addQuestion')).scrollIntoViewIfNeeded();
     await capture('staff-quiz-questions');
+    await pressButton(t('quiz:form.remove', { number: 2 }));
+    await capture('staff-quiz-remove-question');
   }
 );
