@@ -16,8 +16,7 @@ export class ApiError extends Error {
 
 export function toApiError(error: unknown): unknown {
   if (!isAxiosError<Partial<Schemas['ErrorBody']> | undefined>(error)) return error;
-  if (!error.response)
-    return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'network_error', error.message);
+  if (!error.response) return new ApiError('network_error', error.message);
   // A proxy in front of the server answers with its own body.
   const { status, data } = error.response;
   return new ApiError(data?.code ?? 'internal_error', data?.message ?? error.message, status);

@@ -1,7 +1,7 @@
 import { type AxiosInstance, type AxiosRequestConfig, create } from 'axios';
 import type { TokenStorage } from '@/services/tokenStorage';
 import { clearSession, getSession, saveSession, type Session } from '@/store/session';
-import { hasErrorCode, toApiError } from './ApiError';
+import { ApiError, hasErrorCode, toApiError } from './ApiError';
 import { syncServerClock } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -10,30 +10,34 @@ export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 
 async function sendWithToken<Body>(
   http: AxiosInstance,
-  config: AxiosRequestConfig,
+  { timeout = REQUEST_TIMEOUT_MS, ...config }: AxiosRequestConfig,
   accessToken?: string
 ): Promise<Body> {
+  // Not the `timeout` of axios: Android reports its expiry as a network error.
+  const abortController = new AbortController();
+  const timer = setTimeout(() => abortController.abort(), timeout);
   try {
     const Authorization = accessToken && `Bearer ${accessToken}`;
     const response = await http.request<Body>({
       ...config,
       headers: { ...config.headers, Authorization },
+      signal: abortController.signal,
     });
     const serverTimeMs = Number(response.headers['x-server-time']);
     if (serverTimeMs) syncServerClock(serverTimeMs);
     return response.data;
   } catch (error) {
+    if (abortController.signal.aborted)
+      throw new ApiError('timeout', `No response to ${config.url} within ${timeout} ms.`);
     throw toApiError(error);
+  } finally {
+    clearTimeout(timer);
   }
 }
 
 /** Sends requests with the session's token. A 401 causes one refresh and one more attempt. */
 export function createHttpClient(baseURL: string, tokenStorage: TokenStorage): SendRequest {
-  const http = create({
-    baseURL,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  });
+  const http = create({ baseURL });
   let pendingRefresh: Promise<void> | null = null;
 
   async function refreshSession({ refreshToken }: Session): Promise<void> {
