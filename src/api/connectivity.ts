@@ -12,12 +12,16 @@ export function subscribeToConnectivity(apiUrl: string): () => void {
     reachabilityTest: response => Promise.resolve(response.ok),
     useNativeReachability: false,
   });
-  const stopWatchingNetwork = addEventListener(({ isConnected, isInternetReachable }) =>
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false)
-  );
-  const appStateSubscription = AppState.addEventListener('change', state =>
-    focusManager.setFocused(state === 'active')
-  );
+  const stopWatchingNetwork = addEventListener(({ isConnected, isInternetReachable }) => {
+    // Reachability is null while a probe is in flight, so the last result stands until it ends.
+    if (isConnected === false) onlineManager.setOnline(false);
+    else if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
+  });
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+    // iOS delivers no network changes to an app in the background.
+    if (state === 'active') void refresh();
+  });
 
   return () => {
     stopWatchingNetwork();
