@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import WebSocket from 'ws';
 
@@ -37,4 +38,19 @@ configure({ asyncUtilTimeout: 20_000 });
 // Responses from the real server update the app at any time, not only inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+const consoleProblems = [];
+
+for (const level of ['warn', 'error']) {
+  const writeToConsole = console[level];
+  console[level] = (...values) => {
+    consoleProblems.push(`console.${level}: ${format(...values)}`);
+    writeToConsole(...values);
+  };
+}
+
+// Throwing from `console` itself would be caught by the code under test.
+afterEach(() => {
+  expect(consoleProblems.splice(0)).toEqual([]);
 });

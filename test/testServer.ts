@@ -1,4 +1,5 @@
 import { create } from 'axios';
+import { toast } from 'sonner-native';
 import { startTestServerProcess } from './testServerProcess';
 
 /** Call once per test file. Each test starts with empty tables and the real time. */
@@ -15,7 +16,11 @@ export function setUpTestServer() {
     await http.delete('/test/faults');
     await post('/test/reset');
   });
-  afterAll(() => serverProcess?.stop());
+  afterAll(async () => {
+    await serverProcess?.stop();
+    // A toast's timer outlives the app, and a request that was still in flight can start one.
+    toast.dismiss();
+  });
 
   return {
     getUrl: () => serverProcess.url,

@@ -4,7 +4,7 @@ import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { getSession, useSessionStore } from '@/store/session';
@@ -12,6 +12,7 @@ import { getSession, useSessionStore } from '@/store/session';
 const STORAGE_KEY = 'queryCache';
 const MAX_AGE_MS = 7 * 24 * 60 * 60 * 1000;
 const MAX_QUERY_COUNT = 60;
+const SAVE_DELAY_MS = 1000;
 
 /** Staff lists hold other members' contact details, so they never reach the disk. */
 function shouldPersistQuery({ queryKey, state }: Query): boolean {
@@ -48,13 +49,20 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: STORAGE_KEY,
+  serialize: serializeCache,
+  // This throttle cannot be cancelled, so `startSaving` has its own.
+  throttleTime: 0,
+});
+
 /** A cache stored for another account or app version is discarded. */
 function getCacheOwner(): string {
   return `${getSession()?.userId ?? 'guest'}@${Constants.expoConfig?.version}`;
 }
 
 export async function restoreCache(queryClient: QueryClient): Promise<void> {
-  const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: STORAGE_KEY });
   await persistQueryClientRestore({
     queryClient,
     persister,
@@ -63,25 +71,28 @@ export async function restoreCache(queryClient: QueryClient): Promise<void> {
   });
 }
 
-/** Returns a function that stops saving, a write that is still throttled included. */
-function startSaving(queryClient: QueryClient): () => void {
-  let isStopped = false;
-  const setItem = async (key: string, value: string): Promise<void> => {
-    if (!isStopped) await AsyncStorage.setItem(key, value);
-  };
-  const unsubscribe = persistQueryClientSubscribe({
+function saveCache(queryClient: QueryClient): Promise<void> {
+  return persistQueryClientSave({
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage: { ...AsyncStorage, setItem },
-      key: STORAGE_KEY,
-      serialize: serializeCache,
-    }),
+    persister,
     buster: getCacheOwner(),
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   });
+}
+
+/** Returns a function that stops saving, and cancels a save that is still scheduled. */
+function startSaving(queryClient: QueryClient): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type !== 'updated' && type !== 'removed') return;
+    timer ??= setTimeout(() => {
+      timer = undefined;
+      void saveCache(queryClient);
+    }, SAVE_DELAY_MS);
+  });
   return () => {
-    isStopped = true;
     unsubscribe();
+    clearTimeout(timer);
   };
 }
 
