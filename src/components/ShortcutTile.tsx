@@ -19,7 +19,7 @@ export function ShortcutTile({ icon, title, status, onPress }: ShortcutTileProps
     <Touchable
       label={`${title}, ${status}`}
       onPress={onPress}
-      className={clsx(CARD_CLASS_NAME, 'grow basis-auto py-2.5 pl-2.5 pr-1')}
+      className={clsx(CARD_CLASS_NAME, 'grow py-2.5 pl-2.5 pr-1')}
     >
       <Icon icon={icon} color="accent" />
       <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15} className="mt-1">

@@ -29,7 +29,8 @@ export function SwitchRow({
         </Text>
       </View>
       <Switch
-        aria-label={label}
+        // Switch does not map `aria-label` to its native view.
+        accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
         disabled={isDisabled}

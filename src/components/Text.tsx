@@ -19,6 +19,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not map `aria-live` to its native view.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[textVariants[variant], { color: colors[color] }, style]}
     />

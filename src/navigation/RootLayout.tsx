@@ -1,5 +1,5 @@
-import { PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+import { SheetHost } from '@/components/sheets/SheetHost';
 import { useLocaleSync } from '@/features/account/hooks/useLocaleSync';
 import { useSessionExpiry } from '@/features/auth/hooks/useSessionExpiry';
 import { CelebrationHost } from '@/features/badges/components/CelebrationHost';
@@ -21,13 +21,13 @@ function BackgroundTasks(): null {
 /** What needs the navigation context but belongs to no screen. */
 export function RootLayout({ children }: { children: ReactNode }): ReactElement {
   return (
-    <PortalProvider>
+    <SheetHost>
       {children}
       <BackgroundTasks />
       <CelebrationHost />
       <StreakReminderSync />
       <WidgetSync />
       {useContext(OverlayContext)}
-    </PortalProvider>
+    </SheetHost>
   );
 }

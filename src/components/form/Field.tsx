@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -10,6 +11,7 @@ export interface FieldProps {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="caption" color="danger" role="alert">

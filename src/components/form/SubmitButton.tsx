@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage, isTransientError } from '@/api/ApiError';
 import { Button, type ButtonProps } from '../Button';
 import { Notice } from '../Notice';
+import { useAnnouncement } from '../useAnnouncement';
 import type { Form } from './useForm';
 
 interface SubmitButtonProps<Values> extends Pick<ButtonProps, 'label' | 'variant' | 'isDisabled'> {
@@ -17,10 +18,12 @@ export function SubmitButton<Values>({
   ...buttonProps
 }: SubmitButtonProps<Values>): ReactElement {
   const { t } = useTranslation();
+  const errorMessage = form.submitError === null ? undefined : getErrorMessage(form.submitError);
+  useAnnouncement(errorMessage);
   return (
     <>
-      {form.submitError !== null && (
-        <Notice tone="danger" icon={CircleAlert} message={getErrorMessage(form.submitError)} />
+      {errorMessage !== undefined && (
+        <Notice tone="danger" icon={CircleAlert} message={errorMessage} />
       )}
       <Button
         {...buttonProps}

@@ -11,6 +11,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/useTheme';
 import { Text } from '../Text';
+import { useIsSheetCovered } from './SheetHost';
 
 const fadeOut = FadeOut.duration(150);
 
@@ -47,6 +48,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetRef = useRef<GorhomBottomSheet>(null);
+  const isCovered = useIsSheetCovered();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -60,7 +62,13 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   // Not BottomSheetModal, which stays on screen when it is unmounted while it opens.
   return (
     <Portal>
-      <Animated.View exiting={fadeOut} accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+      <Animated.View
+        exiting={fadeOut}
+        accessibilityViewIsModal={!isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        onAccessibilityEscape={() => sheetRef.current?.close()}
+        style={StyleSheet.absoluteFill}
+      >
         <GorhomBottomSheet
           ref={sheetRef}
           onClose={onClose}
