@@ -1,3 +1,4 @@
+import '@/i18n/i18n';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from '../Text';
 import { BottomSheet } from './BottomSheet';
