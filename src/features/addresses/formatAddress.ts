@@ -1,11 +1,6 @@
 import type { Schemas } from '@/api/types';
 import { formatPhone } from '@/components/form/formatPhone';
 
-export function formatContact({ recipient, phone }: Schemas['DeliveryAddress']): string {
-  // Non-breaking spaces keep the number on one line.
-  return `${recipient} · ${formatPhone(phone).replace(/ /g, '\u00A0')}`;
-}
-
 export function formatLocation({
   line,
   ward,

@@ -27,7 +27,7 @@ export function DeliveryCard({ delivery, onCancel }: DeliveryCardProps): ReactEl
       <DeliverySummary delivery={delivery}>
         <DeliveryStatusChip status={status} />
         <Text variant="caption" color="textMuted">
-          {formatDate(delivery.createdAt)}
+          {t('createdOn', { date: formatDate(delivery.createdAt) })}
         </Text>
       </DeliverySummary>
       {address && status !== 'cancelled' && (

@@ -35,7 +35,9 @@ export function DeliverySummary({ delivery, children }: DeliverySummaryProps): R
             ? t('sources.gift', { count: cost ?? 0 })
             : t(`sources.${source}`, { title: sourceTitle })}
         </Text>
-        <View className="mt-1 flex-row items-center justify-between gap-2">{children}</View>
+        <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          {children}
+        </View>
       </View>
     </View>
   );

@@ -49,7 +49,7 @@ function UnblockSheet({ member, onClose }: SheetProps & { member: BlockedMember 
 export function BlockedMembersScreen(): ReactElement {
   const { t } = useTranslation('moderation');
   const navigation = useNavigation();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const members = useBlockedMembers();
   const [memberToUnblock, setMemberToUnblock] = useState<BlockedMember | null>(null);
 
@@ -62,7 +62,9 @@ export function BlockedMembersScreen(): ReactElement {
           <Card className="flex-row items-center gap-3 p-3">
             <Avatar member={member} size={44} />
             <View className="flex-1">
-              <Text variant="bodyStrong">@{member.handle}</Text>
+              <Text variant="bodyStrong" numberOfLines={1}>
+                @{member.handle}
+              </Text>
               <Text variant="caption" color="textMuted">
                 {t('blocked.since', { date: formatDate(member.blockedAt) })}
               </Text>
@@ -72,7 +74,7 @@ export function BlockedMembersScreen(): ReactElement {
               isCompact
               label={t('unblock.label')}
               requiresConnection
-              onPress={() => runMemberAction(() => setMemberToUnblock(member))}
+              onPress={() => runAsMember(() => setMemberToUnblock(member))}
             />
           </Card>
         )}

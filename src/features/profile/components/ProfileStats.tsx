@@ -20,7 +20,9 @@ export function ProfileStats({ profile }: { profile: Schemas['Profile'] }): Reac
           aria-label={`${t(`stats.${name}`)}: ${formatNumber(profile[name])}`}
           className={clsx('flex-1 items-center px-1', index > 0 && 'border-l border-border')}
         >
-          <Text variant="subheading">{formatNumber(profile[name])}</Text>
+          <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+            {formatNumber(profile[name])}
+          </Text>
           <Text variant="caption" color="textMuted">
             {t(`stats.${name}`)}
           </Text>

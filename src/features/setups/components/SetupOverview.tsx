@@ -19,8 +19,9 @@ export function SetupOverview({ setup }: { setup: Schemas['SetupDetail'] }): Rea
   return (
     <Hero photo={<PhotoCarousel photos={setup.photos} />}>
       <View className="gap-3">
-        <View className="flex-row items-center gap-3">
-          <Text variant="heading" role="heading" className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-3">
+          {' '}
+          <Text variant="heading" role="heading" className="grow basis-3/5">
             {setup.title}
           </Text>
           <HeartButton setup={setup} variant="filled" />

@@ -13,6 +13,20 @@ import { HeartButton, PHOTO_PILL_CLASS_NAME } from './HeartButton';
 
 export const TILE_ASPECT_CLASS_NAME = 'aspect-[8/7]';
 
+/** Shares a wrapping row with the heart, so that a large heart count cannot cover it. */
+function GearCountPill({ gearCount }: { gearCount: number }): ReactElement {
+  return (
+    <View aria-hidden pointerEvents="none" className="grow items-start pl-2">
+      <View className={clsx('flex-row items-center rounded-full', PHOTO_PILL_CLASS_NAME)}>
+        <Icon icon={Keyboard} size={14} color="onDark" />
+        <Text variant="captionStrong" color="onDark">
+          {gearCount}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 export const SetupTile = memo(function SetupTile({
   setup,
 }: {
@@ -34,19 +48,7 @@ export const SetupTile = memo(function SetupTile({
           photo={setup.cover}
           size="thumbnail"
           className={clsx('mb-1.5 rounded-photo', TILE_ASPECT_CLASS_NAME)}
-        >
-          <View
-            className={clsx(
-              'absolute bottom-[9px] left-2 flex-row items-center rounded-full',
-              PHOTO_PILL_CLASS_NAME
-            )}
-          >
-            <Icon icon={Keyboard} size={14} color="onDark" />
-            <Text variant="captionStrong" color="onDark">
-              {setup.gearCount}
-            </Text>
-          </View>
-        </RemotePhoto>
+        />
         <Text variant="label" numberOfLines={1}>
           {setup.title}
         </Text>
@@ -57,8 +59,12 @@ export const SetupTile = memo(function SetupTile({
       {/* A sibling, because a screen reader cannot reach a button inside another. */}
       <View
         pointerEvents="box-none"
-        className={clsx('absolute top-0 w-full items-end justify-end', TILE_ASPECT_CLASS_NAME)}
+        className={clsx(
+          'absolute top-0 w-full flex-row flex-wrap content-end items-center justify-end',
+          TILE_ASPECT_CLASS_NAME
+        )}
       >
+        <GearCountPill gearCount={setup.gearCount} />
         <HeartButton setup={setup} variant="overlay" />
       </View>
     </View>
