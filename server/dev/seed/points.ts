@@ -10,7 +10,7 @@ import { getPeriod, type Period } from '../../src/platform/vietnam-time.ts';
 import { createActivity } from '../factories/points.ts';
 import type { SeedContext, SeedHandle } from './members.ts';
 
-interface Habit {
+interface ActivityProfile {
   handle: SeedHandle;
   points: number;
   /** As of yesterday. */
@@ -19,7 +19,7 @@ interface Habit {
   missionRate: number;
 }
 
-const habits: Habit[] = [
+const activityProfiles: ActivityProfile[] = [
   { handle: 'minh_rgb', points: 12_000, streak: 118, missionRate: 1 },
   { handle: 'khoa_dev', points: 9300, streak: 64, missionRate: 0.95 },
   { handle: 'bao_ngoc', points: 7600, streak: 41, missionRate: 0.9 },
@@ -61,18 +61,18 @@ function listPastDays(now: Date): HistoryDay[] {
   });
 }
 
-function createHistory(habit: Habit, days: HistoryDay[]): HistoryEntry[] {
+function createHistory(profile: ActivityProfile, days: HistoryDay[]): HistoryEntry[] {
   const entries: HistoryEntry[] = [];
   for (const [dayIndex, day] of days.entries()) {
-    if (entries.reduce((sum, entry) => sum + entry.delta, 0) >= habit.points) break;
+    if (entries.reduce((sum, entry) => sum + entry.delta, 0) >= profile.points) break;
     const createdAt = addMinutes(day.startsAt, 19 * 60 + ((dayIndex * 37) % 180));
 
     // Counts down to a missed day, then repeats with shorter streaks.
     const cycleLength = EARLIER_STREAK_LENGTH + 1;
     const streak =
-      dayIndex <= habit.streak
-        ? habit.streak - dayIndex
-        : EARLIER_STREAK_LENGTH - ((dayIndex - habit.streak - 1) % cycleLength);
+      dayIndex <= profile.streak
+        ? profile.streak - dayIndex
+        : EARLIER_STREAK_LENGTH - ((dayIndex - profile.streak - 1) % cycleLength);
     if (dayIndex > 0 && streak > 0) {
       entries.push({
         delta: getCheckInReward(streak),
@@ -85,7 +85,7 @@ function createHistory(habit: Habit, days: HistoryDay[]): HistoryEntry[] {
     for (const [missionIndex, { key, period, reward }] of MISSIONS.entries()) {
       const periodStart = { daily: day.startDate, weekly: day.endingWeekStart, once: null }[period];
       // Multiples of the golden ratio spread the finished missions evenly.
-      if (!periodStart || ((dayIndex + missionIndex) * 0.618) % 1 >= habit.missionRate) continue;
+      if (!periodStart || ((dayIndex + missionIndex) * 0.618) % 1 >= profile.missionRate) continue;
       entries.push({
         delta: reward,
         reason: 'mission',
@@ -100,11 +100,11 @@ function createHistory(habit: Habit, days: HistoryDay[]): HistoryEntry[] {
 /** Months of history are written in bulk: one operation for each entry would take many seconds. */
 async function insertHistory(
   { dependencies: { database }, userIds }: SeedContext,
-  habit: Habit,
+  profile: ActivityProfile,
   days: HistoryDay[]
 ): Promise<void> {
-  const userId = userIds[habit.handle];
-  const entries = createHistory(habit, days);
+  const userId = userIds[profile.handle];
+  const entries = createHistory(profile, days);
   const points = entries.reduce((sum, entry) => sum + entry.delta, 0);
   await database.insert(ledgerEntries).values(entries.map(entry => ({ ...entry, userId })));
   await database
@@ -113,7 +113,7 @@ async function insertHistory(
       points,
       walletBalance: points,
       celebratedPoints: points,
-      streak: habit.streak - 1,
+      streak: profile.streak - 1,
       lastCheckInDate: days[1]?.startDate,
     })
     .where(eq(users.id, userId));
@@ -134,11 +134,11 @@ async function insertMissionEvents({ dependencies: { database } }: SeedContext):
 export async function seedPoints(context: SeedContext): Promise<void> {
   const { dependencies, now, userIds } = context;
   const days = listPastDays(now);
-  await Promise.all(habits.map(habit => insertHistory(context, habit, days)));
+  await Promise.all(activityProfiles.map(profile => insertHistory(context, profile, days)));
   await insertMissionEvents(context);
 
   dependencies.clock.set(subHours(now, 24));
-  await Promise.all(habits.map(({ handle }) => checkIn(dependencies, userIds[handle])));
+  await Promise.all(activityProfiles.map(({ handle }) => checkIn(dependencies, userIds[handle])));
 
   dependencies.clock.set(now);
   await createActivity(dependencies, { userId: userIds.linh_ng, type: 'heart_sent' });

@@ -12,7 +12,7 @@ import { useUserId } from '@/store/session';
 
 const addressKeys = {
   list: (userId: string | null) => ['addresses', userId] as const,
-  provinces: ['provinces'] as const,
+  provinces: () => ['provinces'] as const,
   wards: (province: string, search: string) => ['wards', province, search] as const,
 };
 
@@ -30,7 +30,7 @@ export function useAddresses(): UseQueryResult<Schemas['Address'][]> {
 export function useProvinces(): UseQueryResult<string[]> {
   const api = useApi();
   return useApiQuery({
-    queryKey: addressKeys.provinces,
+    queryKey: addressKeys.provinces(),
     queryFn: async () => (await api.get('/provinces')).items,
   });
 }

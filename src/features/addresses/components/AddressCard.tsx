@@ -28,7 +28,7 @@ function DeleteAddressSheet({ address, onClose }: SheetProps & AddressCardProps)
   const { t } = useTranslation('addresses');
   const deleteAddress = useDeleteAddress(address.id);
 
-  function handleDeleted(): void {
+  function finishDeletion(): void {
     showSuccessToast(t('delete.done'));
     onClose();
   }
@@ -42,7 +42,7 @@ function DeleteAddressSheet({ address, onClose }: SheetProps & AddressCardProps)
         variant: 'danger',
         isLoading: deleteAddress.isPending,
         requiresConnection: true,
-        onPress: () => deleteAddress.mutate(undefined, { onSuccess: handleDeleted }),
+        onPress: () => deleteAddress.mutate(undefined, { onSuccess: finishDeletion }),
       }}
       onClose={onClose}
     />

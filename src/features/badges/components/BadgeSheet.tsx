@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
 import { formatWithPattern } from '@/i18n/format';
+import { formatBadgeStatus } from '../formatBadgeStatus';
 import { BadgeCoin } from './BadgeCoin';
 
 /** How to earn a badge, and how far the member is. */
@@ -18,7 +19,7 @@ export function BadgeSheet({
   const { key, progress, target, earnedAt } = badge;
   const status = earnedAt
     ? t('earnedOn', { date: formatWithPattern(earnedAt, t('datePattern')) })
-    : t('progress', { progress, target });
+    : formatBadgeStatus(badge);
 
   return (
     <BottomSheet onClose={onClose}>

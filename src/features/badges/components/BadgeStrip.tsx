@@ -10,6 +10,7 @@ import { Skeleton } from '@/components/states/Skeleton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useBadges } from '../api/hooks';
+import { formatBadgeStatus } from '../formatBadgeStatus';
 import { BadgeCoin } from './BadgeCoin';
 import { BadgeSheet } from './BadgeSheet';
 
@@ -38,7 +39,7 @@ export function BadgeStrip({ userId }: { userId: string }): ReactElement {
           {badges?.slice(0, COIN_COUNT).map(badge => (
             <Touchable
               key={badge.key}
-              label={`${t(`names.${badge.key}`)}, ${badge.earnedAt ? t('earned') : t('progress', badge)}`}
+              label={`${t(`names.${badge.key}`)}, ${formatBadgeStatus(badge)}`}
               onPress={() => setOpenBadge(badge)}
             >
               <BadgeCoin badge={badge} size={54} />

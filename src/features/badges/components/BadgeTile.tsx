@@ -5,6 +5,7 @@ import type { Schemas } from '@/api/types';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { formatBadgeStatus } from '../formatBadgeStatus';
 import { BadgeCoin } from './BadgeCoin';
 
 interface BadgeTileProps {
@@ -16,7 +17,7 @@ export function BadgeTile({ badge, onPress }: BadgeTileProps): ReactElement {
   const { t } = useTranslation('badges');
   const { key, progress, target, earnedAt } = badge;
   const name = t(`names.${key}`);
-  const status = earnedAt ? t('earned') : t('progress', { progress, target });
+  const status = formatBadgeStatus(badge);
 
   return (
     <Touchable

@@ -22,12 +22,12 @@ const spinIn = {
 } as const;
 
 const styles = StyleSheet.create({
-  stage: { width: 188, height: 188, alignItems: 'center', justifyContent: 'center' },
+  container: { width: 188, height: 188, alignItems: 'center', justifyContent: 'center' },
 });
 
 function RadiantCoin({ coin }: Pick<Celebration, 'coin'>): ReactElement {
   return (
-    <Animated.View style={[styles.stage, !useReducedMotion() && spinIn]}>
+    <Animated.View style={[styles.container, !useReducedMotion() && spinIn]}>
       {RAY_ANGLES.map((angle, index) => (
         <View
           key={angle}

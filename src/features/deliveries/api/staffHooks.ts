@@ -3,11 +3,11 @@ import { useApi } from '@/api/apiClient';
 import { type PagedQuery, usePagedQuery } from '@/api/queryHooks';
 import type { Schemas } from '@/api/types';
 
-const staffDeliveryKeys = { pending: ['staff', 'deliveries'] as const };
+const staffDeliveryKeys = { pending: () => ['staff', 'deliveries'] as const };
 
 export function usePendingDeliveries(): PagedQuery<Schemas['PendingDelivery']> {
   const api = useApi();
-  return usePagedQuery(staffDeliveryKeys.pending, cursor =>
+  return usePagedQuery(staffDeliveryKeys.pending(), cursor =>
     api.get('/staff/deliveries', { query: { cursor } })
   );
 }

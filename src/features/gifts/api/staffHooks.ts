@@ -4,13 +4,13 @@ import { type PagedQuery, useApiQuery, usePagedQuery } from '@/api/queryHooks';
 import type { Schemas } from '@/api/types';
 
 const staffGiftKeys = {
-  list: ['staff', 'gifts', 'list'] as const,
+  list: () => ['staff', 'gifts', 'list'] as const,
   detail: (giftId: string) => ['staff', 'gifts', 'detail', giftId] as const,
 };
 
 export function useStaffGifts(): PagedQuery<Schemas['Gift']> {
   const api = useApi();
-  return usePagedQuery(staffGiftKeys.list, cursor =>
+  return usePagedQuery(staffGiftKeys.list(), cursor =>
     api.get('/staff/gifts', { query: { cursor } })
   );
 }

@@ -28,10 +28,10 @@ export function RedeemButton({ gift, account, addressChoice }: RedeemButtonProps
   const [isConfirming, setIsConfirming] = useState(false);
   const [redemption, setRedemption] = useState<Schemas['Redemption'] | null>(null);
   const { address, query: addressQuery } = addressChoice;
-  const isRefused =
+  const isIneligible =
     account !== undefined && (account.role === 'staff' || account.walletBalance < gift.cost);
 
-  function handleRedeemed(result: Schemas['Redemption']): void {
+  function finishRedemption(result: Schemas['Redemption']): void {
     playHaptic('success');
     setIsConfirming(false);
     setRedemption(result);
@@ -41,7 +41,7 @@ export function RedeemButton({ gift, account, addressChoice }: RedeemButtonProps
     <>
       <Button
         label={t(gift.stock === 0 ? 'outOfStock' : 'detail.redeem')}
-        isDisabled={gift.stock === 0 || isRefused || addressQuery.isLoading}
+        isDisabled={gift.stock === 0 || isIneligible || addressQuery.isLoading}
         requiresConnection
         onPress={
           address ? () => runAsMember(() => setIsConfirming(true)) : addressChoice.addAddress
@@ -53,7 +53,7 @@ export function RedeemButton({ gift, account, addressChoice }: RedeemButtonProps
           gift={gift}
           address={address}
           balance={account.walletBalance}
-          onRedeemed={handleRedeemed}
+          onRedeemed={finishRedemption}
           onClose={() => setIsConfirming(false)}
         />
       )}

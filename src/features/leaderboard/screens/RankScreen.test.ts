@@ -5,16 +5,21 @@ import { setUpTestServer } from '../../../../test/testServer';
 
 const server = setUpTestServer();
 
-it('shows shared ranks and the own row on each board', async () => {
+it('gives equal scores one rank and skips the next', async () => {
   await server.runFactory('createMember', { handle: 'minh', points: 900 });
   await server.runFactory('createMember', { handle: 'khoa', points: 500 });
   await server.runFactory('createMember', { handle: 'ngoc', points: 500 });
-  const user = await server.runFactory('createMember', { points: 40, receivedHeartCount: 7 });
+  const user = await server.runFactory('createMember', { points: 40 });
   await renderApp(server, { user, link: 'rank' });
 
   expect(await screen.findByLabelText('Rank 2, @khoa, 500 points')).toBeOnTheScreen();
   expect(screen.getByLabelText('Rank 2, @ngoc, 500 points')).toBeOnTheScreen();
   expect(screen.getByLabelText('Rank 4, You · 60 to Tinkerer, 40 points')).toBeOnTheScreen();
+});
+
+it('pins the own row on the hearts board', async () => {
+  const user = await server.runFactory('createMember', { receivedHeartCount: 7 });
+  await renderApp(server, { user, link: 'rank' });
 
   await pressTab('Hearts');
 

@@ -9,7 +9,7 @@ import { ScreenFooter } from '@/components/layout/Screen';
 import { Section } from '@/components/Section';
 import { PaginatedList } from '@/components/states/PaginatedList';
 import { RowSkeleton } from '@/components/states/Skeleton';
-import { useEligibleMembers } from '../api/hooks';
+import { useEligibleMembers } from '../api/staffHooks';
 import { EligibleMemberRow } from './EligibleMemberRow';
 import { MonthSummaryCard } from './MonthSummaryCard';
 

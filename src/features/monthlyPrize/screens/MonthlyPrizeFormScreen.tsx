@@ -16,7 +16,7 @@ import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { Notice } from '@/components/Notice';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { showSuccessToast } from '@/components/toasts';
-import { useMonthSummary, useSaveMonthlyPrize } from '../api/hooks';
+import { useMonthSummary, useSaveMonthlyPrize } from '../api/staffHooks';
 import { formatMonth } from '../months';
 
 const fieldLimits = limits.MonthlyPrizeInput;

@@ -9,7 +9,8 @@ import { Screen } from '@/components/layout/Screen';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { RowSkeleton, Skeleton } from '@/components/states/Skeleton';
 import { Text } from '@/components/Text';
-import { useMonthProgress, useMonthSummary } from '../api/hooks';
+import { useMonthProgress } from '../api/hooks';
+import { useMonthSummary } from '../api/staffHooks';
 import { MonthOverview } from '../components/MonthOverview';
 import { formatMonth, shiftMonth } from '../months';
 

@@ -27,7 +27,7 @@ const SQUARE = { width: 1, height: 1 };
 export function AvatarEditor({ member }: { member: Schemas['MemberSummary'] }): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { colors } = useTheme();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const setAvatar = useSetAvatar(member.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'removal' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -51,7 +51,7 @@ export function AvatarEditor({ member }: { member: Schemas['MemberSummary'] }): 
         label={t('avatar.edit')}
         disabled={setAvatar.isPending}
         aria-busy={setAvatar.isPending}
-        onPress={() => runMemberAction(member.avatarUrl ? () => setOpenSheet('menu') : openPicker)}
+        onPress={() => runAsMember(member.avatarUrl ? () => setOpenSheet('menu') : openPicker)}
       >
         <ProfileAvatar member={member}>
           {setAvatar.isPending && (

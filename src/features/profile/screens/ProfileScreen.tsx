@@ -1,17 +1,14 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Monitor from 'lucide-react-native/icons/monitor';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { HeroScreen } from '@/components/layout/HeroScreen';
-import type { EmptyStateProps } from '@/components/states/EmptyState';
-import { PaginatedList } from '@/components/states/PaginatedList';
-import { PhotoSkeleton } from '@/components/states/Skeleton';
 import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
 import { useMemberSetups } from '@/features/setups/api/hooks';
-import { SetupTile, TILE_ASPECT_CLASS_NAME } from '@/features/setups/components/SetupTile';
+import { SetupGrid } from '@/features/setups/components/SetupGrid';
+import { useNewSetupPrompt } from '@/features/setups/hooks/useNewSetupPrompt';
 import { useUserId } from '@/store/session';
 import { useProfile } from '../api/hooks';
 import { ProfileOverview } from '../components/ProfileOverview';
@@ -19,29 +16,13 @@ import { type ProfileSheetName, ProfileSheets } from '../components/ProfileSheet
 
 export function ProfileScreen({ route }: StaticScreenProps<{ userId: string }>): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
-  const navigation = useNavigation();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const { userId } = route.params;
   const isOwn = useUserId() === userId;
   const setups = useMemberSetups(userId);
+  const newSetupPrompt = useNewSetupPrompt();
   const [sheetName, setSheetName] = useState<ProfileSheetName | null>(null);
-  const openSheet = (name: ProfileSheetName): void => runMemberAction(() => setSheetName(name));
-
-  function getEmptyState(handle: string): EmptyStateProps {
-    if (!isOwn) {
-      return { icon: Monitor, title: t('empty.title'), message: t('empty.message', { handle }) };
-    }
-    return {
-      icon: Plus,
-      title: t('ownEmpty.title'),
-      message: t('ownEmpty.message'),
-      action: {
-        label: t('ownEmpty.action'),
-        requiresConnection: true,
-        onPress: () => runMemberAction(() => navigation.navigate('SetupEditor', {})),
-      },
-    };
-  }
+  const openSheet = (name: ProfileSheetName): void => runAsMember(() => setSheetName(name));
 
   return (
     <HeroScreen
@@ -60,15 +41,20 @@ export function ProfileScreen({ route }: StaticScreenProps<{ userId: string }>):
     >
       {(profile, onScroll) => (
         <>
-          <PaginatedList
+          <SetupGrid
             query={setups}
             header={
               <ProfileOverview profile={profile} isOwn={isOwn} onBlock={() => openSheet('block')} />
             }
-            columnCount={2}
-            renderItem={setup => <SetupTile setup={setup} />}
-            skeleton={<PhotoSkeleton aspectClassName={TILE_ASPECT_CLASS_NAME} />}
-            empty={getEmptyState(profile.handle)}
+            empty={
+              isOwn
+                ? newSetupPrompt
+                : {
+                    icon: Monitor,
+                    title: t('empty.title'),
+                    message: t('empty.message', { handle: profile.handle }),
+                  }
+            }
             onScroll={onScroll}
           />
           {sheetName && (

@@ -46,24 +46,3 @@ export function useCheckIn(): UseMutationResult<Schemas['CheckIn'], Error, void>
     },
   });
 }
-
-/** A mutation, because it runs on submit and its answer must not come from the cache. */
-export function useFindWallet(): UseMutationResult<Schemas['MemberWallet'], Error, string> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: handle => api.get('/staff/wallet', { query: { handle } }),
-    meta: { showsOwnError: true, skipsInvalidation: true },
-  });
-}
-
-export function useAdjustWallet(): UseMutationResult<
-  void,
-  Error,
-  Schemas['WalletAdjustmentInput']
-> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: body => api.post('/staff/wallet-adjustments', { body }),
-    meta: { showsOwnError: true },
-  });
-}

@@ -9,7 +9,7 @@ import { type CheckInState, CYCLE_REWARDS, getCycleDayIndex } from '../checkInCy
 
 export function CheckInButton({ state }: { state: CheckInState }): ReactElement {
   const { t } = useTranslation('rewards');
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const { mutate, isPending } = useCheckIn();
 
   function checkIn(): void {
@@ -32,7 +32,7 @@ export function CheckInButton({ state }: { state: CheckInState }): ReactElement 
       isDisabled={state.hasCheckedInToday}
       isLoading={isPending}
       requiresConnection
-      onPress={() => runMemberAction(checkIn)}
+      onPress={() => runAsMember(checkIn)}
     />
   );
 }

@@ -20,7 +20,7 @@ import {
   getDelta,
   initialValues,
 } from '../adjustmentForm';
-import { useAdjustWallet, useFindWallet } from '../api/hooks';
+import { useAdjustWallet, useFindWallet } from '../api/staffHooks';
 import { AdjustmentSheet } from '../components/AdjustmentSheet';
 
 export function WalletAdjustmentScreen(): ReactElement {

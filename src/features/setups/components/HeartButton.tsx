@@ -43,7 +43,7 @@ export function HeartButton({ setup, variant }: HeartButtonProps): ReactElement 
   const { t } = useTranslation('setups');
   const { isHearted, heartCount } = useHeartState(setup);
   const toggleHeart = useToggleHeart();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   const { pill, iconSize, text, color } = variants[variant];
@@ -62,7 +62,7 @@ export function HeartButton({ setup, variant }: HeartButtonProps): ReactElement 
       label={t('heart.label', { title: setup.title })}
       aria-selected={isHearted}
       aria-valuetext={t('heart.count', { count: heartCount })}
-      onPress={() => runMemberAction(pressHeart)}
+      onPress={() => runAsMember(pressHeart)}
       className={clsx('min-h-11 justify-center', variant === 'overlay' && 'px-2')}
     >
       <View className={clsx('flex-row items-center rounded-full', pill)}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import type { PagedQuery } from '@/api/queryHooks';
 import type { Schemas } from '@/api/types';
 import type { EmptyStateProps } from '@/components/states/EmptyState';
@@ -9,6 +10,8 @@ import { SetupTile, TILE_ASPECT_CLASS_NAME } from './SetupTile';
 interface SetupGridProps {
   query: PagedQuery<Schemas['SetupSummary']>;
   empty: EmptyStateProps;
+  header?: ReactElement;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 export function SetupGrid(props: SetupGridProps): ReactElement {

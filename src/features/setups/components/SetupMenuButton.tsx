@@ -21,14 +21,14 @@ interface SetupMenuButtonProps {
 export function SetupMenuButton({ setup, variant }: SetupMenuButtonProps): ReactElement {
   const { t } = useTranslation(['setups', 'common']);
   const navigation = useNavigation();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   const isOwner = useUserId() === setup.member.id;
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   function selectAction(): void {
     closeSheet();
-    runMemberAction(() =>
+    runAsMember(() =>
       isOwner ? navigation.navigate('SetupEditor', { setupId: setup.id }) : setOpenSheet('report')
     );
   }

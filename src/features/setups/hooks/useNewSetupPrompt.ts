@@ -8,7 +8,7 @@ import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
 export function useNewSetupPrompt(): Required<EmptyStateProps> {
   const { t } = useTranslation('setups');
   const navigation = useNavigation();
-  const runMemberAction = useMemberAction();
+  const runAsMember = useMemberAction();
   return {
     icon: Plus,
     title: t('emptyTitle'),
@@ -16,7 +16,7 @@ export function useNewSetupPrompt(): Required<EmptyStateProps> {
     action: {
       label: t('build'),
       requiresConnection: true,
-      onPress: () => runMemberAction(() => navigation.navigate('SetupEditor', {})),
+      onPress: () => runAsMember(() => navigation.navigate('SetupEditor', {})),
     },
   };
 }

@@ -14,7 +14,7 @@ export interface PhotoUploads {
   /** Resolves to the photo's URL. It joins an upload under way, and repeats one that failed. */
   ensureUploaded: (photo: DraftPhoto) => Promise<string>;
   /** A queued upload is skipped, and a finished one is repeated when it is next needed. */
-  forgetUpload: (photo: DraftPhoto) => void;
+  discardUpload: (photo: DraftPhoto) => void;
 }
 
 function throwUnreadableError(): never {
@@ -61,6 +61,6 @@ export function usePhotoUploads(): PhotoUploads {
       photo.savedUrl
         ? Promise.resolve(photo.savedUrl)
         : (uploadsById.get(photo.id) ?? enqueueUpload(photo)),
-    forgetUpload: photo => void uploadsById.delete(photo.id),
+    discardUpload: photo => void uploadsById.delete(photo.id),
   };
 }

@@ -45,7 +45,7 @@ export function PhotosField({ form, uploads }: PhotosFieldProps): ReactElement {
   }
 
   function removePhoto(photo: DraftPhoto): void {
-    uploads.forgetUpload(photo);
+    uploads.discardUpload(photo);
     setPhotos(photos.filter(({ id }) => id !== photo.id));
   }
 

@@ -43,7 +43,7 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
       .mutateAsync({ ...fields, photoUrls })
       .catch((error: unknown) => {
         // An upload has expired, so the next attempt repeats them.
-        if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.forgetUpload);
+        if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.discardUpload);
         throw error;
       });
     showSuccessToast(t('editor.saved'));
