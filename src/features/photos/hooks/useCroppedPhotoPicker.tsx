@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { showInfoToast } from '@/components/toasts';
-import { i18n } from '@/i18n/i18n';
-import type { PhotoPicker, PhotoSize } from '@/services/photos';
+import type { PhotoSize } from '@/services/photos';
 import { useServices } from '@/services/services';
 import { CropModal, type MeasuredPhoto } from '../components/CropModal';
 import { PhotoSourceSheet } from '../components/PhotoSourceSheet';
@@ -46,14 +44,4 @@ export function useCroppedPhotoPicker(
       </>
     ),
   };
-}
-
-/** Falls back to the library when the camera permission is refused. */
-export async function takeOrPickPhoto(photoPicker: PhotoPicker): Promise<string | null> {
-  const result = await photoPicker.takePhoto();
-  if (result.status === 'taken') return result.uri;
-  if (result.status === 'cancelled') return null;
-  showInfoToast(i18n.t('photos:cameraDenied'));
-  const [uri = null] = await photoPicker.pickFromLibrary(1);
-  return uri;
 }
