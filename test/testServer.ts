@@ -1,6 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import { create } from 'axios';
 import { toast } from 'sonner-native';
 import { startTestServerProcess } from './testServerProcess';
+
+/** The timer that `toast.dismiss` starts, and that the library offers no way to cancel. */
+const TOAST_EXIT_DURATION_MS = 300;
 
 /** Call once per test file. Each test starts with empty tables and the real time. */
 export function setUpTestServer() {
@@ -20,6 +24,7 @@ export function setUpTestServer() {
     await serverProcess?.stop();
     // A toast's timer outlives the app, and a request that was still in flight can start one.
     toast.dismiss();
+    await setTimeout(TOAST_EXIT_DURATION_MS);
   });
 
   return {
