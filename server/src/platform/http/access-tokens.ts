@@ -12,17 +12,17 @@ interface Claims {
   exp: number;
 }
 
-const verifiersBySecret = new Map<string, (token: string) => Claims>();
+const verifiersBySecret = new Map<string, (token: string) => unknown>();
 
 /** Synchronous, so that a request never waits for a thread that is resizing a photo. */
 function verifySignature(secret: string, token: string): Claims | null {
   // The caller checks `exp` itself, against the injected clock.
-  const verify =
+  const verify: (token: string) => unknown =
     verifiersBySecret.get(secret) ??
     createVerifier({ key: secret, algorithms: ['HS256'], ignoreExpiration: true });
   verifiersBySecret.set(secret, verify);
   try {
-    return verify(token);
+    return verify(token) as Claims;
   } catch (error) {
     if (error instanceof TokenError) return null;
     throw error;
