@@ -68,13 +68,21 @@ export async function createMemberWithHistory({ dependencies, database, clock, a
   await createHeart(dependencies, { setupId: setup.id });
   await createHeart(dependencies, { setupId: otherSetup.id });
   await createHeart(dependencies, { userId, setupId: otherSetup.id });
-  await hideContent(dependencies, { type: 'setup', id: hiddenSetup.id });
+  await hideContent(dependencies, { type: 'setup', id: hiddenSetup.id, reason: `Shows ${phone}` });
   await createReport(dependencies, { targetType: 'user', targetId: userId, reason: name });
   await createReport(dependencies, {
     reporterId: userId,
     targetType: 'setup',
     targetId: otherSetup.id,
+    reason: `This photo is mine. ${name}`,
   });
+  const deletedSetup = await createSetup(dependencies, { userId });
+  await createReport(dependencies, {
+    targetType: 'setup',
+    targetId: deletedSetup.id,
+    reason: line,
+  });
+  await client.delete(`/setups/${deletedSetup.id}`);
 
   const [blocked, blocker] = [await createMember(dependencies), await createMember(dependencies)];
   await createBlock(dependencies, { blockerId: userId, blockedId: blocked.id });

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { media } from '../../platform/database/schema/media.ts';
+import { lockActiveUser } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import type { MediaStore } from '../../platform/storage/media-store.ts';
 import { getFileNames, MEDIA_ID_LENGTH, type PhotoRow } from './photo.ts';
@@ -31,11 +32,15 @@ export async function storePhoto(
   const now = clock.now();
 
   // The row comes first, so that the cleanup job also finds the files of a failed upload.
-  await database.insert(media).values({
-    ...photo,
-    ownerId,
-    createdAt: now,
-    expiresAt: addHours(now, UNREFERENCED_LIFETIME_HOURS),
+  await database.transaction(async transaction => {
+    // The account may have been deleted while the image was being processed.
+    if (ownerId) await lockActiveUser(transaction, ownerId);
+    await transaction.insert(media).values({
+      ...photo,
+      ownerId,
+      createdAt: now,
+      expiresAt: addHours(now, UNREFERENCED_LIFETIME_HOURS),
+    });
   });
   await writePhotoFiles(mediaStore, photo.id, image);
   return photo;

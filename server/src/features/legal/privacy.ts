@@ -23,11 +23,11 @@ export const privacyPolicy: LegalDocument = {
       ],
       [
         'Xoá tài khoản',
-        'Bạn có thể xoá tài khoản trong thẻ Tôi, hoặc qua liên kết Xoá tài khoản ở cuối trang này. Email, họ tên, số điện thoại, địa chỉ, góc máy, bài dự thi, tim, huy hiệu và thông báo bị xoá ngay. Ảnh ngừng hiển thị ngay và tệp ảnh bị xoá sau vài phút. Quà và giải thưởng chưa gửi bị huỷ.',
+        'Bạn có thể xoá tài khoản trong thẻ Tôi, hoặc qua liên kết Xoá tài khoản ở cuối trang này. Email, họ tên, số điện thoại, địa chỉ, góc máy, bài dự thi, tim, huy hiệu, câu trả lời đố vui và thông báo bị xoá ngay. Ảnh ngừng hiển thị ngay và tệp ảnh bị xoá sau vài phút. Quà và giải thưởng chưa gửi bị huỷ.',
       ],
       [
         'Những gì còn lại sau khi xoá',
-        'Tên người dùng được giữ 30 ngày để không ai mạo danh bạn. Lịch sử điểm, đơn quà và giải thưởng (không kèm địa chỉ), vé quay thưởng, thứ hạng cuộc thi, kết quả đố vui, báo cáo bạn đã gửi và các quyết định của ban quản trị được giữ ở dạng ẩn danh, để sổ sách khớp và các kết quả cũ vẫn kiểm chứng được.',
+        'Tên người dùng được giữ 30 ngày để không ai mạo danh bạn. Lịch sử điểm, đơn quà và giải thưởng (không kèm địa chỉ), vé quay thưởng, thứ hạng cuộc thi, điểm đố vui trong top 10, báo cáo bạn đã gửi và các quyết định của ban quản trị (không kèm lý do) được giữ ở dạng ẩn danh, để sổ sách khớp và các kết quả cũ vẫn kiểm chứng được.',
       ],
       [
         'Mã băm của email',
@@ -54,11 +54,11 @@ export const privacyPolicy: LegalDocument = {
       ],
       [
         'Deleting your account',
-        'Delete your account on the Me tab, or through Delete account at the bottom of this page. Your email, name, phone number, addresses, setups, entries, hearts, badges and notifications are deleted at once. Your photos disappear at once, and their files are deleted within minutes. Unshipped gifts and prizes are cancelled.',
+        'Delete your account on the Me tab, or through Delete account at the bottom of this page. Your email, name, phone number, addresses, setups, entries, hearts, badges, quiz answers and notifications are deleted at once. Your photos disappear at once, and their files are deleted within minutes. Unshipped gifts and prizes are cancelled.',
       ],
       [
         'What remains afterwards',
-        'Your handle is reserved for 30 days, so that nobody can pose as you. Points history, gift and prize orders (without the address), giveaway tickets, contest ranks, quiz results, reports that you sent and staff decisions remain anonymously, so that the accounts add up and past results can still be verified.',
+        'Your handle is reserved for 30 days, so that nobody can pose as you. Points history, gift and prize orders (without the address), giveaway tickets, contest ranks, top-10 quiz scores, and reports that you sent and staff decisions (without their reasons) remain anonymously, so that the accounts add up and past results can still be verified.',
       ],
       [
         'A hash of your email',

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { memberColumns, toMemberSummary } from '../../core/members/member-summary.ts';
 import { gifts, redemptions } from '../../platform/database/schema/gifts.ts';
 import { notifications } from '../../platform/database/schema/notifications.ts';
@@ -6,7 +6,7 @@ import { ledgerEntries } from '../../platform/database/schema/points.ts';
 import { quizzes } from '../../platform/database/schema/quizzes.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
-import { AppError } from '../../platform/errors.ts';
+import { createNotFoundError } from '../../platform/errors.ts';
 import {
   createKeyset,
   createPage,
@@ -46,7 +46,11 @@ export async function listWalletEntries(
       createdAt: ledgerEntries.createdAt,
     })
     .from(ledgerEntries)
-    .leftJoin(redemptions, eq(redemptions.id, referenceId))
+    // Clients choose redemption ids, so one can equal the key of another member's quiz reward.
+    .leftJoin(
+      redemptions,
+      and(inArray(reason, ['redeem', 'refund']), eq(redemptions.id, referenceId))
+    )
     .leftJoin(gifts, eq(gifts.id, redemptions.giftId))
     .leftJoin(quizzes, eq(quizzes.id, referenceId))
     .where(and(eq(ledgerEntries.userId, userId), keyset.condition))
@@ -64,6 +68,6 @@ export async function getMemberWallet(
     .select({ ...memberColumns, walletBalance: users.walletBalance })
     .from(users)
     .where(and(eq(users.handle, handle), isNull(users.deletedAt)));
-  if (!user) throw new AppError(404, 'not_found', 'No member has this handle.');
+  if (!user) throw createNotFoundError('Member', handle);
   return { member: toMemberSummary(dependencies, user), walletBalance: user.walletBalance };
 }

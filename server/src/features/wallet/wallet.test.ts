@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createAddress } from '../../../dev/factories/addresses.ts';
+import { createGift } from '../../../dev/factories/gifts.ts';
 import { grantPoints } from '../../../dev/factories/ledger.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp } from '../../../test/test-app.ts';
@@ -89,6 +91,20 @@ describe('GET /staff/wallet', () => {
 });
 
 describe('GET /me/wallet-entries', () => {
+  it("does not name the gift of another member's redemption that reuses an entry's id", async () => {
+    const { member, adjustWallet } = await setUpAdjustment();
+    const id = randomUUID();
+    await adjustWallet({ id });
+    const [redeemer, gift] = [await createMember(dependencies), await createGift(dependencies)];
+    const address = await createAddress(dependencies, { userId: redeemer.id });
+    await grantPoints(dependencies, { userId: redeemer.id, points: gift.cost });
+
+    const redemption = { id, giftId: gift.id, addressId: address.id, cost: gift.cost };
+    expect((await actAs(redeemer).post('/redemptions', redemption)).status).toBe(200);
+
+    expect((await member.get('/me/wallet-entries')).body.items[0].subject).toBe('Quiz outage');
+  });
+
   it('pages only the own entries, newest first, when they share a timestamp', async () => {
     const [member, otherMember] = [
       await createMember(dependencies),

@@ -1,31 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
 import { createAddress } from '../../../dev/factories/addresses.ts';
 import { createGift, createRedemption } from '../../../dev/factories/gifts.ts';
 import { grantPoints } from '../../../dev/factories/ledger.ts';
+import { createReport } from '../../../dev/factories/moderation.ts';
 import { createPhoto } from '../../../dev/factories/photos.ts';
 import { createHeart, createSetup } from '../../../dev/factories/setups.ts';
 import { createMember } from '../../../dev/factories/users.ts';
+import { waitForBlockedQueries } from '../../../test/locks.ts';
 import { createTestApp } from '../../../test/test-app.ts';
 import { gifts } from '../../platform/database/schema/gifts.ts';
 import { hearts, setups } from '../../platform/database/schema/setups.ts';
 import { blocks, users } from '../../platform/database/schema/users.ts';
 import { lockUsers } from '../../platform/database/user-locks.ts';
-import { purgeRetainedData } from './purge-retained-data.ts';
 
-const { dependencies, database, guest, actAs } = await createTestApp();
-
-function waitForBlockedQueries(count) {
-  return vi.waitFor(
-    async () => {
-      const { rowCount } = await database.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
-      );
-      expect(rowCount).toBe(count);
-    },
-    { timeout: 10_000 }
-  );
-}
+const { dependencies, database, actAs } = await createTestApp();
 
 /** Queues the requests, in order, behind the member's lock, and then releases it. */
 async function sendQueued(userId, requests) {
@@ -34,7 +23,7 @@ async function sendQueued(userId, requests) {
     await lockUsers(transaction, [userId]);
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await waitForBlockedQueries(responses.length);
+      await waitForBlockedQueries(database, responses.length);
     }
   });
   return (await Promise.all(responses)).map(response => response.status);
@@ -96,12 +85,32 @@ it('deletes members who share hearts and gifts without a deadlock', async () => 
   expect(await database.select().from(gifts)).toMatchObject([{ stock: 5 }, { stock: 5 }]);
 });
 
-it('expires an upload that is stored after the deletion', async () => {
+it('deletes two members who reported each other without a deadlock', async () => {
+  const members = [await createMember(dependencies), await createMember(dependencies)];
+  for (const [reporter, target] of [members, members.toReversed()]) {
+    await createReport(dependencies, {
+      reporterId: reporter.id,
+      targetType: 'user',
+      targetId: target.id,
+    });
+  }
+
+  // The table lock pauses each deletion in mid-transaction, so that the two overlap.
+  const responses = [];
+  await database.transaction(async transaction => {
+    await transaction.execute(sql`lock table addresses`);
+    responses.push(...members.map(member => actAs(member).delete('/me')));
+    await waitForBlockedQueries(database, members.length);
+  });
+
+  expect((await Promise.all(responses)).map(response => response.status)).toEqual([204, 204]);
+});
+
+it('refuses an upload whose processing ends after the deletion', async () => {
   const member = await createMember(dependencies);
   await actAs(member).delete('/me');
-  const photo = await createPhoto(dependencies, { ownerId: member.id });
 
-  await purgeRetainedData(dependencies);
-
-  expect((await guest.get(photo.url)).status).toBe(404);
+  await expect(createPhoto(dependencies, { ownerId: member.id })).rejects.toMatchObject({
+    code: 'unauthorized',
+  });
 });

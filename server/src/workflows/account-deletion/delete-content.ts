@@ -1,15 +1,11 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { removeHearts, updateReceivedHeartCounts } from '../../core/hearts/heart-counts.ts';
 import { removeContentPhotos } from '../../core/media/photo-references.ts';
 import type { Transaction } from '../../platform/database/client.ts';
-import { auditLog } from '../../platform/database/schema/audit-log.ts';
 import { entries } from '../../platform/database/schema/contests.ts';
 import { media } from '../../platform/database/schema/media.ts';
-import { reports } from '../../platform/database/schema/reports.ts';
 import { setups } from '../../platform/database/schema/setups.ts';
-
-/** The actions whose `subject` is a title that the member wrote. */
-const CONTENT_ACTIONS = ['content_hidden', 'content_restored', 'report_dismissed'] as const;
+import { anonymizeModerationRecords } from './anonymize-moderation-records.ts';
 
 /** The caller holds the locks of the member and of every owner of a setup that they hearted. */
 export async function deleteContent(
@@ -31,11 +27,7 @@ export async function deleteContent(
 
   // The member's own id identifies their avatar and the reports about them.
   const contentIds = [userId, ...[...deletedSetups, ...deletedEntries].map(({ id }) => id)];
-  await transaction.delete(reports).where(inArray(reports.targetId, contentIds));
-  await transaction
-    .update(auditLog)
-    .set({ subject: '' })
-    .where(and(eq(auditLog.memberId, userId), inArray(auditLog.action, CONTENT_ACTIONS)));
+  await anonymizeModerationRecords(transaction, userId, contentIds);
 
   await removeContentPhotos(transaction, contentIds, now);
   // A photo that is still referenced is editorial, such as a contest cover, and stays.

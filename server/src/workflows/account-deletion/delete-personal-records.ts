@@ -8,7 +8,7 @@ import {
   notificationSettings,
 } from '../../platform/database/schema/notifications.ts';
 import { missionEvents, userBadges } from '../../platform/database/schema/points.ts';
-import { reports } from '../../platform/database/schema/reports.ts';
+import { quizAnswers, quizPlayers } from '../../platform/database/schema/quizzes.ts';
 import { blocks } from '../../platform/database/schema/users.ts';
 
 /** Deleting a session also deletes its refresh tokens and its device token. */
@@ -19,6 +19,8 @@ const PERSONAL_TABLES = [
   notificationSettings,
   missionEvents,
   userBadges,
+  quizAnswers,
+  quizPlayers,
 ];
 
 export async function deletePersonalRecords(
@@ -34,7 +36,6 @@ export async function deletePersonalRecords(
     .delete(blocks)
     .where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
 
-  // Tickets keep their indexes, so that draws still verify. Staff still review open reports.
+  // Tickets keep their indexes, so that draws still verify.
   await transaction.update(tickets).set({ userId: null }).where(eq(tickets.userId, userId));
-  await transaction.update(reports).set({ reporterId: null }).where(eq(reports.reporterId, userId));
 }

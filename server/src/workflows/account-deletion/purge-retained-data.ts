@@ -1,7 +1,6 @@
 import { subHours } from 'date-fns';
-import { and, eq, exists, gt, isNotNull, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, exists, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import { giveaways } from '../../platform/database/schema/giveaways.ts';
-import { media } from '../../platform/database/schema/media.ts';
 import { retainedEmails } from '../../platform/database/schema/retained-emails.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
@@ -33,19 +32,8 @@ async function deleteObsoleteEmailHashes({ database, clock }: Dependencies): Pro
   await database.delete(retainedEmails).where(or(exists(endedGiveaway), exists(restoredMember)));
 }
 
-/** An upload that was still being processed during a deletion is stored after it. */
-async function expireLateUploads({ database, clock }: Dependencies): Promise<void> {
-  const now = clock.now();
-  await database
-    .update(media)
-    .set({ expiresAt: now, ownerId: null })
-    .from(users)
-    .where(and(gt(media.expiresAt, now), eq(users.id, media.ownerId), isNotNull(users.deletedAt)));
-}
-
 /** Removes what a deleted account leaves behind, once it has served its purpose. */
 export async function purgeRetainedData(dependencies: Dependencies): Promise<void> {
   await releaseHandles(dependencies);
   await deleteObsoleteEmailHashes(dependencies);
-  await expireLateUploads(dependencies);
 }
