@@ -79,6 +79,16 @@ export async function setContentPhotos(
   await expireUnreferenced(transaction, removed, now);
 }
 
+/** `setContentPhotos` for the single photo of a contest, gift or giveaway. */
+export function setEditorialPhoto(
+  transaction: Transaction,
+  { contentId, mediaId, staffId }: { contentId: string; mediaId: string; staffId: string },
+  now: Date
+): Promise<void> {
+  const photos = { contentId, mediaIds: [mediaId], senderId: staffId, isEditorial: true };
+  return setContentPhotos(transaction, photos, now);
+}
+
 /** Call this when deleting content. Its photos return 404 at once, and a job removes the files. */
 export async function removeContentPhotos(
   transaction: Transaction,

@@ -5,7 +5,7 @@ import { getOnlyRow } from '../../platform/database/results.ts';
 import { BADGE_KEYS, type BadgeKey, userBadges } from '../../platform/database/schema/points.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
-import { AppError } from '../../platform/errors.ts';
+import { createNotFoundError } from '../../platform/errors.ts';
 import type { Badge } from './schemas.ts';
 
 async function getProgressByKey(
@@ -39,7 +39,7 @@ export async function listBadges(
   const isVisible =
     userId === viewerId ||
     (await database.$count(users, and(eq(users.id, userId), isMemberVisible(viewerId)))) > 0;
-  if (!isVisible) throw new AppError(404, 'not_found', `Member ${userId} does not exist.`);
+  if (!isVisible) throw createNotFoundError('Member', userId);
 
   const earnedRows = await database.select().from(userBadges).where(eq(userBadges.userId, userId));
   const earnedAtByKey = new Map(earnedRows.map(row => [row.badgeKey, row.earnedAt]));

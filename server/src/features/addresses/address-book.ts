@@ -1,6 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 import { addressCopyColumns } from '../../core/addresses/address-copy.ts';
-import type { Database, Transaction } from '../../platform/database/client.ts';
+import type { Queryable, Transaction } from '../../platform/database/client.ts';
 import { addresses } from '../../platform/database/schema/addresses.ts';
 import { lockActiveUser } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
@@ -8,10 +8,7 @@ import { AppError, createNotFoundError } from '../../platform/errors.ts';
 import { type Address, type AddressInput, MAX_ADDRESS_COUNT } from './schemas.ts';
 
 /** The default first, then the newest. */
-export function listAddresses(
-  database: Database | Transaction,
-  userId: string
-): Promise<Address[]> {
+export function listAddresses(database: Queryable, userId: string): Promise<Address[]> {
   return database
     .select({ id: addresses.id, ...addressCopyColumns, isDefault: addresses.isDefault })
     .from(addresses)

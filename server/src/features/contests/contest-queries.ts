@@ -1,5 +1,6 @@
 import { and, eq, gt, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { photoColumns, toPhoto } from '../../core/media/photo.ts';
+import { splitPrizes } from '../../core/prizes/split-prizes.ts';
 import { isEntryPublished } from '../../core/visibility/predicates.ts';
 import { contests, entries } from '../../platform/database/schema/contests.ts';
 import { media } from '../../platform/database/schema/media.ts';
@@ -11,7 +12,7 @@ import {
   type Page,
   PAGE_QUERY_LIMIT,
 } from '../../platform/http/pagination.ts';
-import { type ContestState, getContestState, splitPrizes } from './contest-rules.ts';
+import { type ContestState, getContestState } from './contest-rules.ts';
 import { findOwnEntry } from './own-entry-queries.ts';
 import { listWinners } from './public-entry-queries.ts';
 import type { ContestDetail, ContestListQuery, ContestSummary } from './schemas.ts';

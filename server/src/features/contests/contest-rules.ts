@@ -13,10 +13,3 @@ export function getContestState(
   if (cancelReason !== null || now >= endsAt) return 'finished';
   return now < startsAt ? 'upcoming' : 'open';
 }
-
-export function splitPrizes(prizes: string): string[] {
-  return prizes
-    .split('\n')
-    .map(line => line.trim())
-    .filter(line => line !== '');
-}

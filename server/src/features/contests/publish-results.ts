@@ -2,13 +2,13 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
 import { awardBadges } from '../../core/badges/award-badges.ts';
 import { createPrize } from '../../core/prizes/create-prize.ts';
+import { splitPrizes } from '../../core/prizes/split-prizes.ts';
 import type { Transaction } from '../../platform/database/client.ts';
 import { contestResults, contests, entries } from '../../platform/database/schema/contests.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import { lockUsers } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
-import { splitPrizes } from './contest-rules.ts';
 import { lockUndecidedContest } from './lock-contest.ts';
 import { isCandidate } from './public-entry-queries.ts';
 

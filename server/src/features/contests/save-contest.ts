@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
-import { setContentPhotos } from '../../core/media/photo-references.ts';
+import { setEditorialPhoto } from '../../core/media/photo-references.ts';
 import { contests } from '../../platform/database/schema/contests.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
@@ -25,11 +25,7 @@ export function createContest(
     assertEndsAfter(fields.endsAt, now);
 
     const id = randomUUID();
-    await setContentPhotos(
-      transaction,
-      { contentId: id, mediaIds: [coverId], senderId: staffId, isEditorial: true },
-      now
-    );
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: coverId, staffId }, now);
     await transaction.insert(contests).values({ id, coverId, ...fields });
     await recordStaffAction(
       transaction,
@@ -53,11 +49,7 @@ export function updateContest(
     // A contest in judging keeps its past deadline, but a new one cannot be in the past.
     if (fields.endsAt.getTime() !== contest.endsAt.getTime()) assertEndsAfter(fields.endsAt, now);
 
-    await setContentPhotos(
-      transaction,
-      { contentId: id, mediaIds: [coverId], senderId: staffId, isEditorial: true },
-      now
-    );
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: coverId, staffId }, now);
     await transaction
       .update(contests)
       .set({ coverId, ...fields })

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
 import { MemberSummary } from '../../core/members/member-summary.ts';
+import { splitPrizes } from '../../core/prizes/split-prizes.ts';
 import { entryStatus } from '../../platform/database/schema/contests.ts';
 import { TimeCursorQuery } from '../../platform/http/pagination.ts';
 import {
@@ -12,7 +13,7 @@ import {
   Timestamp,
   TimestampInput,
 } from '../../platform/http/schemas.ts';
-import { CONTEST_STATES, splitPrizes } from './contest-rules.ts';
+import { CONTEST_STATES } from './contest-rules.ts';
 
 const MAX_PRIZE_COUNT = 10;
 

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
+import { NumericCursor } from '../../core/cursors/numeric-cursor.ts';
 import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
-import { createCursorSchema } from '../../platform/http/pagination.ts';
 import {
   createTextSchema,
   Id,
@@ -11,12 +11,11 @@ import {
 import { MAX_EXCERPT_LENGTH } from './excerpt.ts';
 
 export const MAX_COUNT = 100_000_000;
-const MAX_SORT_VALUE = Date.UTC(3000, 0);
 
 export const FeedQuery = z.object({
   tab: z.enum(['latest', 'hot']).openapi('FeedTab').default('latest'),
   /** The time in milliseconds for `latest` and the score for `hot`, then the id. */
-  cursor: createCursorSchema(z.tuple([z.int().min(0).max(MAX_SORT_VALUE), Id])),
+  cursor: NumericCursor,
 });
 
 export type FeedQuery = z.infer<typeof FeedQuery>;

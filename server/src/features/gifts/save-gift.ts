@@ -1,46 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
-import { setContentPhotos } from '../../core/media/photo-references.ts';
-import type { Transaction } from '../../platform/database/client.ts';
+import { setEditorialPhoto } from '../../core/media/photo-references.ts';
 import { gifts } from '../../platform/database/schema/gifts.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
 import { lockGift } from './lock-gift.ts';
 import type { GiftInput, GiftUpdate } from './schemas.ts';
 
-async function writeGift(
-  transaction: Transaction,
-  { staffId, action, id }: { staffId: string; action: 'gift_created' | 'gift_updated'; id: string },
-  { imageUrl: imageId, ...fields }: GiftInput,
-  now: Date
-): Promise<void> {
-  await setContentPhotos(
-    transaction,
-    { contentId: id, mediaIds: [imageId], senderId: staffId, isEditorial: true },
-    now
-  );
-  if (action === 'gift_created') await transaction.insert(gifts).values({ id, imageId, ...fields });
-  else
-    await transaction
-      .update(gifts)
-      .set({ imageId, ...fields })
-      .where(eq(gifts.id, id));
-  await recordStaffAction(
-    transaction,
-    { staffId, action, targetId: id, subject: fields.name },
-    now
-  );
-}
-
 export function createGift(
   { database, clock }: Dependencies,
   staffId: string,
-  input: GiftInput
+  { imageUrl: imageId, ...fields }: GiftInput
 ): Promise<{ id: string }> {
   return database.transaction(async transaction => {
     const id = randomUUID();
-    await writeGift(transaction, { staffId, action: 'gift_created', id }, input, clock.now());
+    const now = clock.now();
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: imageId, staffId }, now);
+    await transaction.insert(gifts).values({ ...fields, id, imageId });
+    await recordStaffAction(
+      transaction,
+      { staffId, action: 'gift_created', targetId: id, subject: fields.name },
+      now
+    );
     return { id };
   });
 }
@@ -50,11 +32,11 @@ export function updateGift(
   { database, clock }: Dependencies,
   staffId: string,
   id: string,
-  { previousStock, ...input }: GiftUpdate
+  { previousStock, imageUrl: imageId, ...fields }: GiftUpdate
 ): Promise<void> {
   return database.transaction(async transaction => {
     const gift = await lockGift(transaction, id);
-    const isStockEdited = input.stock !== previousStock;
+    const isStockEdited = fields.stock !== previousStock;
     if (isStockEdited && gift.stock !== previousStock) {
       throw new AppError(
         409,
@@ -62,12 +44,17 @@ export function updateGift(
         `previousStock is ${previousStock}, but the stock is ${gift.stock}.`
       );
     }
-    const stock = isStockEdited ? input.stock : gift.stock;
-    await writeGift(
+    const stock = isStockEdited ? fields.stock : gift.stock;
+    const now = clock.now();
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: imageId, staffId }, now);
+    await transaction
+      .update(gifts)
+      .set({ ...fields, imageId, stock })
+      .where(eq(gifts.id, id));
+    await recordStaffAction(
       transaction,
-      { staffId, action: 'gift_updated', id },
-      { ...input, stock },
-      clock.now()
+      { staffId, action: 'gift_updated', targetId: id, subject: fields.name },
+      now
     );
   });
 }

@@ -1,6 +1,6 @@
 import { and, eq, gte, isNull } from 'drizzle-orm';
 import { hasCheckedInToday } from '../../core/streaks/streak.ts';
-import type { Database, Transaction } from '../../platform/database/client.ts';
+import type { Queryable } from '../../platform/database/client.ts';
 import { getOnlyRow } from '../../platform/database/results.ts';
 import { tickets } from '../../platform/database/schema/giveaways.ts';
 import { hearts, setups } from '../../platform/database/schema/setups.ts';
@@ -18,7 +18,7 @@ export const INCOMPLETE_TASKS: BonusTask[] = BONUS_SOURCES.map(source => ({
 type OwnTicket = typeof tickets.$inferSelect;
 
 export function listOwnTickets(
-  database: Database | Transaction,
+  database: Queryable,
   userId: string,
   giveawayId: string
 ): Promise<OwnTicket[]> {
@@ -30,7 +30,7 @@ export function listOwnTickets(
 
 /** Serves both the detail response and the check of a claim, so that the two agree. */
 export async function listBonusTasks(
-  database: Database | Transaction,
+  database: Queryable,
   userId: string,
   ownTickets: OwnTicket[],
   now: Date

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { recordStaffAction } from '../../core/audit-log/record-staff-action.ts';
-import { setContentPhotos } from '../../core/media/photo-references.ts';
+import { setEditorialPhoto } from '../../core/media/photo-references.ts';
 import { giveaways } from '../../platform/database/schema/giveaways.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
@@ -28,11 +28,7 @@ export function createGiveaway(
 
     const id = randomUUID();
     const seed = randomBytes(SEED_BYTE_COUNT).toString('hex');
-    await setContentPhotos(
-      transaction,
-      { contentId: id, mediaIds: [imageId], senderId: staffId, isEditorial: true },
-      now
-    );
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: imageId, staffId }, now);
     await transaction
       .insert(giveaways)
       .values({ ...fields, id, imageId, seed, seedHash: computeSha256(seed), createdAt: now });
@@ -64,11 +60,7 @@ export function updateGiveaway(
     }
     if (isDeadlineChanged) assertFutureDeadline(fields.endsAt, now);
 
-    await setContentPhotos(
-      transaction,
-      { contentId: id, mediaIds: [imageId], senderId: staffId, isEditorial: true },
-      now
-    );
+    await setEditorialPhoto(transaction, { contentId: id, mediaId: imageId, staffId }, now);
     await transaction
       .update(giveaways)
       .set({ ...fields, imageId })

@@ -2,7 +2,7 @@ import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { EARNING_REASONS } from '../../core/ledger/create-ledger-entry.ts';
 import { memberColumns } from '../../core/members/member-summary.ts';
 import { isEligibleMember } from '../../core/visibility/predicates.ts';
-import type { Database, Transaction } from '../../platform/database/client.ts';
+import type { Queryable } from '../../platform/database/client.ts';
 import { ledgerEntries } from '../../platform/database/schema/points.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import { createKeyset } from '../../platform/http/pagination.ts';
@@ -28,7 +28,7 @@ function isEarnedInMonth(month: string): SQL | undefined {
 
 /** Null for an account that cannot win. */
 export async function findMonthlyGain(
-  database: Database,
+  database: Queryable,
   userId: string,
   month: string
 ): Promise<number | null> {
@@ -51,7 +51,7 @@ interface RankedGain {
 
 /** The members at or above the threshold: highest gain first, then the first to reach it. */
 export function rankMonthlyGains(
-  database: Database | Transaction,
+  database: Queryable,
   month: string,
   { limit, cursor }: { limit: number; cursor?: EligibleMemberCursor }
 ): Promise<RankedGain[]> {

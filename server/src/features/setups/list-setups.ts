@@ -1,4 +1,5 @@
 import { and, desc, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { MAX_SORT_VALUE } from '../../core/cursors/numeric-cursor.ts';
 import { type PhotoRow, toPhoto } from '../../core/media/photo.ts';
 import { memberColumns, toMemberSummary } from '../../core/members/member-summary.ts';
 import { isSetupVisible } from '../../core/visibility/predicates.ts';
@@ -14,12 +15,7 @@ import {
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { createPage, type Page, PAGE_QUERY_LIMIT } from '../../platform/http/pagination.ts';
-import {
-  MAX_SORT_VALUE,
-  type SetupListQuery,
-  type SetupSort,
-  type SetupSummary,
-} from './schemas.ts';
+import { type SetupListQuery, type SetupSort, type SetupSummary } from './schemas.ts';
 import { matchesSearch } from './search-text.ts';
 import { isHeartedBy, setupColumns } from './setup-columns.ts';
 

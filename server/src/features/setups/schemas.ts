@@ -1,17 +1,14 @@
 import { z } from '@hono/zod-openapi';
+import { NumericCursor } from '../../core/cursors/numeric-cursor.ts';
 import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
 import { MemberSummary } from '../../core/members/member-summary.ts';
 import { gearCategory } from '../../platform/database/schema/setups.ts';
-import { createCursorSchema } from '../../platform/http/pagination.ts';
 import { createTextSchema, Id, Timestamp } from '../../platform/http/schemas.ts';
 
 const MAX_PHOTO_COUNT = 10;
 const MAX_GEAR_COUNT = 50;
 const MAX_BRAND_LENGTH = 40;
 const MAX_MODEL_LENGTH = 80;
-
-/** Above every count and every timestamp in milliseconds. */
-export const MAX_SORT_VALUE = Date.UTC(3000, 0);
 
 const SetupSort = z.enum(['hearts', 'newest', 'gear']).openapi('SetupSort');
 
@@ -26,7 +23,7 @@ export const SetupListQuery = z
     userId: Id.optional(),
     brand: createTextSchema(1, MAX_BRAND_LENGTH).optional(),
     model: createTextSchema(0, MAX_MODEL_LENGTH).optional(),
-    cursor: createCursorSchema(z.tuple([z.int().min(0).max(MAX_SORT_VALUE), Id])),
+    cursor: NumericCursor,
   })
   .refine(({ brand, model }) => !model || brand, { path: ['model'], error: 'requires brand' });
 

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { memberColumns } from '../../core/members/member-summary.ts';
 import { photoColumns, toPhoto } from '../../core/media/photo.ts';
+import { splitPrizes } from '../../core/prizes/split-prizes.ts';
 import { isSetupVisible } from '../../core/visibility/predicates.ts';
 import { contests } from '../../platform/database/schema/contests.ts';
 import { giveaways } from '../../platform/database/schema/giveaways.ts';
@@ -64,10 +65,10 @@ export const findSharedContest: FindSharedContent = async (dependencies, id, loc
     description: text.sponsorNotice,
     photo: toPhoto(dependencies, row.photo),
     listTitle: text.prizes,
-    listItems: row.contest.prizes
-      .split('\n')
-      .filter(line => line.trim() !== '')
-      .map((prize, index) => ({ label: text.formatRank(index + 1), text: prize })),
+    listItems: splitPrizes(row.contest.prizes).map((prize, index) => ({
+      label: text.formatRank(index + 1),
+      text: prize,
+    })),
   };
 };
 

@@ -5,7 +5,7 @@ import { createNotification } from '../../core/notifications/create-notification
 import { ledgerEntries } from '../../platform/database/schema/points.ts';
 import { lockUsers } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
-import { AppError } from '../../platform/errors.ts';
+import { AppError, createNotFoundError } from '../../platform/errors.ts';
 import type { WalletAdjustmentInput } from './schemas.ts';
 
 /** Far below the limit of the integer column, which later rewards must not overflow. */
@@ -18,9 +18,7 @@ export function adjustWallet(
 ): Promise<void> {
   return database.transaction(async transaction => {
     const [user] = await lockUsers(transaction, [userId]);
-    if (!user?.registeredAt || user.deletedAt) {
-      throw new AppError(404, 'not_found', `Member ${userId} does not exist.`);
-    }
+    if (!user?.registeredAt || user.deletedAt) throw createNotFoundError('Member', userId);
 
     const [existingEntry] = await transaction
       .select({ delta: ledgerEntries.delta })
