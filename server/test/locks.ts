@@ -10,6 +10,6 @@ export function waitForBlockedQueries(database, count) {
       );
       expect(rowCount).toBe(count);
     },
-    { timeout: 10_000 }
+    { timeout: 30_000 }
   );
 }

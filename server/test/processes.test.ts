@@ -3,6 +3,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { createContest } from '../dev/factories/contests.ts';
 import { createMember } from '../dev/factories/users.ts';
 import { lockUsers } from '../src/platform/database/user-locks.ts';
+import { waitForBlockedQueries } from './locks.ts';
 import { createProcessEnvironment } from './process-environment.ts';
 
 const { dependencies, database, startServer } = await createProcessEnvironment();
@@ -74,7 +75,6 @@ describe('shutdown', () => {
   it('completes a request in progress, then exits with 0', async () => {
     const server = await startServer();
     const user = await createMember(dependencies);
-    const waitingQueries = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
     const [response, exitCode] = await Promise.all(
       // The request waits for this lock until the server has stopped accepting connections.
@@ -84,7 +84,7 @@ describe('shutdown', () => {
           user,
           body: { locale: 'vi' },
         });
-        await vi.waitFor(async () => expect(await countRows(waitingQueries)).toBe(1), 30_000);
+        await waitForBlockedQueries(database, 1);
         const pendingExit = server.stop();
         await vi.waitFor(
           () => expect(server.sendRequest('GET', '/health')).rejects.toThrow(),

@@ -1,10 +1,12 @@
 import { createDecoder } from 'fast-jwt';
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, onTestFinished } from 'vitest';
 import { truncateTables } from '../dev/databases.ts';
 import { createFakeClock } from '../dev/fake-clock.ts';
 import { createScratchEnvironment } from '../dev/local-dependencies.ts';
+import { findLatestCode } from '../dev/mailbox.ts';
 import { createApp } from '../src/app.ts';
 import { signAccessToken } from '../src/platform/http/access-tokens.ts';
+import { createLogger } from '../src/platform/logger.ts';
 import { assertMatchesSchema } from './openapi.ts';
 
 /** A Monday, at 10:00 in Vietnam. */
@@ -27,7 +29,12 @@ export async function createTestApp() {
   const clock = createFakeClock(START_TIME);
   const emails = [];
   const mailer = { send: async email => void emails.push(email) };
-  const dependencies = { ...environment.dependencies, clock, mailer };
+  let capturedRecords = null;
+  const logger = createLogger('error', {
+    write: line =>
+      capturedRecords ? capturedRecords.push(JSON.parse(line)) : process.stderr.write(line),
+  });
+  const dependencies = { ...environment.dependencies, clock, mailer, logger };
   const app = createApp(dependencies);
 
   beforeEach(async () => {
@@ -36,6 +43,13 @@ export async function createTestApp() {
     emails.length = 0;
   });
   afterAll(() => environment.close());
+
+  /** For a test that provokes an error: collects its log records instead of printing them. */
+  function captureLog() {
+    capturedRecords = [];
+    onTestFinished(() => void (capturedRecords = null));
+    return capturedRecords;
+  }
 
   /** Sends a request as it is. A JSON success response is checked against its schema. */
   async function sendRequest(url, init = {}) {
@@ -70,14 +84,25 @@ export async function createTestApp() {
       Authorization: `Bearer ${signAccessToken(dependencies, createDecoder()(accessToken).sub)}`,
     }));
 
+  const guest = createClient(() => ({}));
+
+  /** Signs in through the emailed code, which creates the account if `email` has none. */
+  async function signIn(email) {
+    await guest.post('/auth/request-code', { email });
+    const code = findLatestCode(emails, email);
+    return actAs((await guest.post('/auth/verify', { email, code })).body);
+  }
+
   return {
     environment,
     dependencies,
     database: dependencies.database,
     clock,
     emails,
+    captureLog,
     sendRequest,
     actAs,
-    guest: createClient(() => ({})),
+    guest,
+    signIn,
   };
 }

@@ -1,18 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createMember } from '../../../dev/factories/users.ts';
-import { findLatestCode } from '../../../dev/mailbox.ts';
 import { createFileForm } from '../../../test/images.ts';
 import { createTestApp } from '../../../test/test-app.ts';
 
-const { dependencies, emails, guest, actAs } = await createTestApp();
+const { dependencies, actAs, signIn } = await createTestApp();
 
-async function signInNewAccount() {
-  const email = 'new@example.com';
-  await guest.post('/auth/request-code', { email });
-  return actAs(
-    (await guest.post('/auth/verify', { email, code: findLatestCode(emails, email) })).body
-  );
-}
+const signInNewAccount = () => signIn('new@example.com');
 
 async function registerHandle(handle, acceptedTerms = true) {
   return (await signInNewAccount()).post('/me/registration', { handle, acceptedTerms });

@@ -1,10 +1,12 @@
+import { addDays, subDays } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createContest, createEntry } from '../../../dev/factories/contests.ts';
 import { createPhoto } from '../../../dev/factories/photos.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp, DAY_MS } from '../../../test/test-app.ts';
+import { contests } from '../../platform/database/schema/contests.ts';
 
-const { dependencies, clock, guest, actAs } = await createTestApp();
+const { dependencies, database, clock, guest, actAs } = await createTestApp();
 
 let member;
 let contest;
@@ -134,6 +136,16 @@ describe('resubmitting a rejected entry', () => {
     expect(await listOwnEntries()).toMatchObject([
       { code: rejectedEntry.code, title: 'Brighter', status: 'pending', rejectReason: null },
     ]);
+  });
+
+  it('earns nothing in a later week', async () => {
+    const endsAt = addDays(clock.now(), 14);
+    await database.update(contests).set({ endsAt });
+    clock.set(subDays(endsAt, 1));
+
+    expect((await submitEntry()).status).toBe(200);
+
+    expect((await actAs(member).get('/me')).body.points).toBe(50);
   });
 
   it('removes the replaced photo', async () => {

@@ -38,6 +38,15 @@ describe('cancelling a redemption', () => {
     expect(await getBalances(member, redemption.giftId)).toEqual({ wallet: 100, stock: 5 });
   });
 
+  it('succeeds again when it is repeated, without a second refund', async () => {
+    const redemption = await createRedemption(dependencies, { userId });
+    await cancelAsMember(redemption);
+
+    expect((await cancelAsMember(redemption)).status).toBe(204);
+
+    expect(await getBalances(member, redemption.giftId)).toEqual({ wallet: 100, stock: 5 });
+  });
+
   it('lets exactly one of Cancel and Shipped win a race', async () => {
     const gift = await createGift(dependencies, { stock: 10 });
     const redemptions = [];

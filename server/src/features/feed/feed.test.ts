@@ -1,13 +1,12 @@
 import { subDays, subHours } from 'date-fns';
-import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createPost } from '../../../dev/factories/feed.ts';
+import { hideContent } from '../../../dev/factories/moderation.ts';
 import { createPhoto } from '../../../dev/factories/photos.ts';
 import { createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp, HOUR_MS, START_TIME } from '../../../test/test-app.ts';
-import { groupPosts } from '../../platform/database/schema/feed.ts';
 
-const { dependencies, database, clock, guest, actAs } = await createTestApp();
+const { dependencies, clock, guest, actAs } = await createTestApp();
 
 const PERMALINK = 'https://www.facebook.com/groups/deskglow/posts/1234567890/';
 
@@ -21,8 +20,7 @@ const listFeed = async (tab = 'latest') => (await guest.get(`/feed?tab=${tab}`))
 const listExcerpts = async tab => (await listFeed(tab)).map(post => post.excerpt);
 const addPost = fields =>
   actAs(staff).post('/staff/posts', { permalink: PERMALINK, excerpt: 'Desk', ...fields });
-const hidePost = ({ id }) =>
-  database.update(groupPosts).set({ hiddenAt: clock.now() }).where(eq(groupPosts.id, id));
+const hidePost = ({ id }) => hideContent(dependencies, { type: 'post', id });
 
 describe('feed', () => {
   it('returns null for the image and counts that a post lacks', async () => {

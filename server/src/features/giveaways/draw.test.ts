@@ -1,7 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
-import { describe, expect, it, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, it } from 'vitest';
 import { createGiveaway, createTicket } from '../../../dev/factories/giveaways.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
+import { waitForBlockedQueries } from '../../../test/locks.ts';
 import { createTestApp, DAY_MS, START_TIME } from '../../../test/test-app.ts';
 import { giveaways, tickets } from '../../platform/database/schema/giveaways.ts';
 import { notifications } from '../../platform/database/schema/notifications.ts';
@@ -23,18 +24,6 @@ async function createDueGiveaway() {
   const { userId } = await createTicket(dependencies, { giveawayId: id });
   clock.set(endsAt);
   return { id, userId };
-}
-
-function waitForBlockedQuery() {
-  return vi.waitUntil(
-    async () => {
-      const { rowCount } = await database.execute(
-        sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`
-      );
-      return rowCount > 0;
-    },
-    { timeout: 10_000 }
-  );
 }
 
 describe('the draw formula', () => {
@@ -146,7 +135,7 @@ describe('drawDueGiveaways', () => {
     await database.transaction(async transaction => {
       await lockUsers(transaction, [userId]);
       draw = drawDueGiveaways(dependencies);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(database, 1);
       await lockGiveaway(transaction, id);
       await transaction.insert(tickets).values({
         giveawayId: id,
@@ -169,7 +158,7 @@ describe('drawDueGiveaways', () => {
     await database.transaction(async transaction => {
       await lockUsers(transaction, [userId]);
       draw = drawDueGiveaways(dependencies);
-      await waitForBlockedQuery();
+      await waitForBlockedQueries(database, 1);
       await transaction.update(tickets).set({ userId: null });
       await transaction
         .update(users)

@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { createGiveaway, createTicket } from '../../../dev/factories/giveaways.ts';
-import { createPhoto } from '../../../dev/factories/photos.ts';
+import { createHeart, createSetup } from '../../../dev/factories/setups.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp, DAY_MS, MINUTE_MS } from '../../../test/test-app.ts';
 import { computeEmailHash } from '../../core/members/email-hash.ts';
 import { tickets } from '../../platform/database/schema/giveaways.ts';
 import { retainedEmails } from '../../platform/database/schema/retained-emails.ts';
-import { hearts, setups } from '../../platform/database/schema/setups.ts';
+import { setups } from '../../platform/database/schema/setups.ts';
 import { blocks, users } from '../../platform/database/schema/users.ts';
 import { getVietnamDate } from '../../platform/vietnam-time.ts';
 
@@ -19,23 +19,11 @@ const requestTicket = (member, giveawayId, source = 'join') =>
 const updateUser = (userId, columns) =>
   database.update(users).set(columns).where(eq(users.id, userId));
 
-async function insertSetup(userId) {
-  const now = clock.now();
-  const { id: coverId } = await createPhoto(dependencies, { ownerId: userId });
-  const [setup] = await database
-    .insert(setups)
-    .values({ userId, coverId, title: 'Desk', searchText: 'desk', createdAt: now, updatedAt: now })
-    .returning();
-  return setup;
-}
-
 const completeTask = {
   check_in: userId => updateUser(userId, { lastCheckInDate: getVietnamDate(clock.now()) }),
-  heart: async userId => {
-    const setup = await insertSetup((await createMember(dependencies)).id);
-    await database.insert(hearts).values({ userId, setupId: setup.id, createdAt: clock.now() });
-  },
-  setup: insertSetup,
+  heart: async userId =>
+    createHeart(dependencies, { userId, setupId: (await createSetup(dependencies)).id }),
+  setup: userId => createSetup(dependencies, { userId }),
 };
 
 async function createJoinedGiveaway() {

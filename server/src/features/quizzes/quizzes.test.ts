@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { suspendMember } from '../../../dev/factories/moderation.ts';
 import { createFinishedQuiz, createQuiz } from '../../../dev/factories/quizzes.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp, HOUR_MS } from '../../../test/test-app.ts';
 import { userBadges } from '../../platform/database/schema/points.ts';
-import { quizPlayers } from '../../platform/database/schema/quizzes.ts';
-import { blocks, users } from '../../platform/database/schema/users.ts';
+import { blocks } from '../../platform/database/schema/users.ts';
 import { scoreSubmission, storeAnswers } from './answers.ts';
 import { finishDueQuizzes } from './finish-due-quizzes.ts';
 import { joinQuiz } from './join-quiz.ts';
@@ -15,8 +14,6 @@ const { dependencies, database, clock, guest, actAs } = await createTestApp();
 
 const createMembers = count =>
   Promise.all(Array.from({ length: count }, () => createMember(dependencies)));
-const suspendMember = ({ id }) =>
-  database.update(users).set({ suspendedAt: clock.now() }).where(eq(users.id, id));
 
 /** `responses` holds a `[choice, responseTimeMs]` pair per question. */
 async function playQuiz(quiz, { id: userId }, responses) {
@@ -96,7 +93,7 @@ describe('finishing', () => {
     const [leader, runnerUp] = await createMembers(2);
     await playQuiz(quiz, leader, [[1, 1000]]);
     await playQuiz(quiz, runnerUp, [[1, 9000]]);
-    await suspendMember(leader);
+    await suspendMember(dependencies, { userId: leader.id });
 
     expect(await finishAndGetTopScores(quiz)).toMatchObject([
       { rank: 1, member: { id: runnerUp.id } },
@@ -119,8 +116,8 @@ describe('finishing', () => {
     await database
       .insert(blocks)
       .values({ blockerId: viewer.id, blockedId: blocked.id, createdAt: clock.now() });
-    await suspendMember(suspended);
-    await database.delete(quizPlayers).where(eq(quizPlayers.userId, deleted.id));
+    await suspendMember(dependencies, { userId: suspended.id });
+    await actAs(deleted).delete('/me');
 
     const { topScores } = (await actAs(viewer).get(`/quizzes/${quiz.id}`)).body;
 

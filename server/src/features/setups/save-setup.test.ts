@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createContest } from '../../../dev/factories/contests.ts';
+import { hideContent } from '../../../dev/factories/moderation.ts';
 import { createPhoto } from '../../../dev/factories/photos.ts';
 import { createHeart, createSetup } from '../../../dev/factories/setups.ts';
 import { createMember } from '../../../dev/factories/users.ts';
@@ -10,7 +11,7 @@ import { userBadges } from '../../platform/database/schema/points.ts';
 import { setups } from '../../platform/database/schema/setups.ts';
 import { users } from '../../platform/database/schema/users.ts';
 
-const { dependencies, database, clock, guest, actAs } = await createTestApp();
+const { dependencies, database, guest, actAs } = await createTestApp();
 
 let member;
 let client;
@@ -24,13 +25,12 @@ beforeEach(async () => {
 });
 
 const postSetup = fields => client.post('/setups', { ...input, ...fields });
-const repeat = (count, action) => Promise.all(Array.from({ length: count }, () => action()));
-const hideSetup = id =>
-  database.update(setups).set({ hiddenAt: clock.now() }).where(eq(setups.id, id));
+const postSetups = count => Promise.all(Array.from({ length: count }, () => postSetup()));
+const hideSetup = id => hideContent(dependencies, { type: 'setup', id });
 
 describe('creating a setup', () => {
   it('pays the upload mission once', async () => {
-    await repeat(2, postSetup);
+    await postSetups(2);
 
     expect((await client.get('/me')).body.walletBalance).toBe(50);
   });
@@ -38,7 +38,7 @@ describe('creating a setup', () => {
   it('creates one setup from concurrent requests with one id', async () => {
     input.id = randomUUID();
 
-    const responses = await repeat(4, postSetup);
+    const responses = await postSetups(4);
 
     expect(new Set(responses.map(response => response.body.id)).size).toBe(1);
     expect(await database.$count(setups)).toBe(1);
@@ -63,7 +63,7 @@ describe('creating a setup', () => {
   });
 
   it('admits five of seven concurrent setups', async () => {
-    const responses = await repeat(7, postSetup);
+    const responses = await postSetups(7);
 
     expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(
       Array(2).fill('setup_limit_reached')
@@ -71,7 +71,7 @@ describe('creating a setup', () => {
   });
 
   it('does not count a hidden setup toward the limit', async () => {
-    const [first] = await repeat(5, postSetup);
+    const [first] = await postSetups(5);
     await hideSetup(first.body.id);
 
     expect((await postSetup()).status).toBe(200);
@@ -125,11 +125,11 @@ describe('changing a setup', () => {
   });
 
   it.each(['put', 'delete'])("refuses to %s another member's or a hidden setup", async method => {
-    const foreign = await createSetup(dependencies);
-    const hidden = await createSetup(dependencies, { userId: member.id });
-    await hideSetup(hidden.id);
+    const otherSetup = await createSetup(dependencies);
+    const hiddenSetup = await createSetup(dependencies, { userId: member.id });
+    await hideSetup(hiddenSetup.id);
 
-    expect((await client[method](`/setups/${foreign.id}`, input)).status).toBe(404);
-    expect((await client[method](`/setups/${hidden.id}`, input)).status).toBe(404);
+    expect((await client[method](`/setups/${otherSetup.id}`, input)).status).toBe(404);
+    expect((await client[method](`/setups/${hiddenSetup.id}`, input)).status).toBe(404);
   });
 });

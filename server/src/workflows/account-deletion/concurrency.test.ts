@@ -95,10 +95,10 @@ it('deletes two members who reported each other without a deadlock', async () =>
     });
   }
 
-  // The table lock pauses each deletion in mid-transaction, so that the two overlap.
+  // The table lock makes both deletions reach the reports at the same time.
   const responses = [];
   await database.transaction(async transaction => {
-    await transaction.execute(sql`lock table addresses`);
+    await transaction.execute(sql`lock table reports`);
     responses.push(...members.map(member => actAs(member).delete('/me')));
     await waitForBlockedQueries(database, members.length);
   });

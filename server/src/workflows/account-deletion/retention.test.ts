@@ -2,23 +2,16 @@ import { expect, it } from 'vitest';
 import { createGiveaway, createTicket } from '../../../dev/factories/giveaways.ts';
 import { suspendMember } from '../../../dev/factories/moderation.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
-import { findLatestCode } from '../../../dev/mailbox.ts';
 import { createTestApp, DAY_MS } from '../../../test/test-app.ts';
 import { retainedEmails } from '../../platform/database/schema/retained-emails.ts';
 import { setSuspension } from '../moderation/set-suspension.ts';
 import { purgeRetainedData } from './purge-retained-data.ts';
 
-const { dependencies, database, clock, emails, guest, actAs } = await createTestApp();
+const { dependencies, database, clock, actAs, signIn } = await createTestApp();
 
 const EMAIL = 'linh@example.com';
 
-async function signIn(email) {
-  await guest.post('/auth/request-code', { email });
-  const code = findLatestCode(emails, email);
-  return actAs((await guest.post('/auth/verify', { email, code })).body);
-}
-
-const register = (client, handle) =>
+const registerHandle = (client, handle) =>
   client.post('/me/registration', { handle, acceptedTerms: true });
 const isSuspended = async client => (await client.get('/me')).body.isSuspended;
 
@@ -30,7 +23,7 @@ async function deleteSuspendedMember() {
 
 async function signInAndLiftSuspension() {
   const client = await signIn(EMAIL);
-  const { id } = (await register(client, 'linh_again')).body;
+  const { id } = (await registerHandle(client, 'linh_again')).body;
   const staff = await createStaff(dependencies);
   await setSuspension(dependencies, staff.id, id, { isSuspended: false, reason: 'Appeal upheld' });
   return client;
@@ -39,15 +32,15 @@ async function signInAndLiftSuspension() {
 it('releases the handle after 30 days, and not before', async () => {
   await actAs(await createMember(dependencies, { handle: 'linh_ng' })).delete('/me');
   const releaseTimeMs = clock.now().getTime() + 30 * DAY_MS;
-  const newcomer = await signIn(EMAIL);
+  const newAccount = await signIn(EMAIL);
 
   clock.set(new Date(releaseTimeMs - 1));
   await purgeRetainedData(dependencies);
-  expect((await register(newcomer, 'linh_ng')).body.code).toBe('handle_taken');
+  expect((await registerHandle(newAccount, 'linh_ng')).body.code).toBe('handle_taken');
 
   clock.set(new Date(releaseTimeMs));
   await purgeRetainedData(dependencies);
-  expect((await register(newcomer, 'linh_ng')).status).toBe(200);
+  expect((await registerHandle(newAccount, 'linh_ng')).status).toBe(200);
 });
 
 it('retains no email hash without a suspension or an open giveaway', async () => {
@@ -96,7 +89,7 @@ it('refuses new tickets in an open giveaway, and drops the hash when it ends', a
   await purgeRetainedData(dependencies);
 
   const client = await signIn(EMAIL);
-  await register(client, 'linh_again');
+  await registerHandle(client, 'linh_again');
   const response = await client.post(`/giveaways/${giveaway.id}/tickets`, { source: 'join' });
   expect(response.status).toBe(409);
 

@@ -27,7 +27,7 @@ const toCsv = (rows, delimiter = ',', lineEnd = '\n') =>
     .map(row => row.map(cell => `"${String(cell).replaceAll('"', '""')}"`).join(delimiter))
     .join(lineEnd);
 const toWorkbook = sheets => writeWorkbook(sheets.map(data => ({ data }))).toBuffer();
-const withLikes = likes => toCsv([HEADER, ROWS[0].with(3, likes), ROWS[1]]);
+const createCsvWithLikes = likes => toCsv([HEADER, ROWS[0].with(3, likes), ROWS[1]]);
 const CSV = toCsv([HEADER, ...ROWS]);
 
 let staff;
@@ -56,7 +56,10 @@ describe('file formats', () => {
     ],
     ['other column order', toCsv([HEADER, ...ROWS].map(row => row.toReversed()))],
     ['decomposed diacritics', CSV.normalize('NFD')],
-    ...['1.234', '1,234', '1 234', '1234.0'].map(likes => [`the count ${likes}`, withLikes(likes)]),
+    ...['1.234', '1,234', '1 234', '1234.0'].map(likes => [
+      `the count ${likes}`,
+      createCsvWithLikes(likes),
+    ]),
   ])('imports the same posts from a CSV file with %s', async (_name, content) => {
     await importFile(content);
 
@@ -121,7 +124,7 @@ describe('importing again', () => {
     await importFile(CSV);
     clock.set(Date.parse(START_TIME) + DAY_MS);
 
-    await importFile(withLikes(2000));
+    await importFile(createCsvWithLikes(2000));
 
     expect(await listPosts()).toMatchObject([{ likes: 2000, postedAt: START_TIME }, { likes: 12 }]);
   });

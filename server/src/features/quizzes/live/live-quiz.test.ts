@@ -134,9 +134,13 @@ describe('several processes', () => {
       loser.submitAnswer(firstQuestion, 3),
     ]);
     setElapsed(RESULT_MS);
-    const shared = { correctOptionIndex: 1, answerCounts: [0, 1, 0, 1] };
-    expect(await winner.readMessage('result')).toMatchObject({ ...shared, rank: 1, score: 1000 });
-    expect(await loser.readMessage('result')).toMatchObject({ ...shared, rank: 2, score: 0 });
+    const sharedFields = { correctOptionIndex: 1, answerCounts: [0, 1, 0, 1] };
+    expect(await winner.readMessage('result')).toMatchObject({
+      ...sharedFields,
+      rank: 1,
+      score: 1000,
+    });
+    expect(await loser.readMessage('result')).toMatchObject({ ...sharedFields, rank: 2, score: 0 });
 
     setElapsed(2 * ROUND_MS);
     for (const player of [winner, loser]) {
