@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createContest, createEntry } from '../../../dev/factories/contests.ts';
+import { suspendMember } from '../../../dev/factories/moderation.ts';
 import { createMember, createStaff } from '../../../dev/factories/users.ts';
 import { createTestApp } from '../../../test/test-app.ts';
 import { sendWinEmails } from '../../core/notifications/send-win-emails.ts';
@@ -71,6 +72,12 @@ describe('publishing results', () => {
     const rejected = await createEntry(dependencies, { contestId: contest.id, status: 'rejected' });
 
     expect((await publishResults([rejected])).body.code).toBe('invalid_winners');
+  });
+
+  it("refuses a suspended member's entry", async () => {
+    await suspendMember(dependencies, { userId: winner.id });
+
+    expect((await publishResults([first])).body.code).toBe('invalid_winners');
   });
 
   it('refuses more winners than prizes', async () => {
