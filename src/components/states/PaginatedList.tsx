@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, type ScrollViewProps, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Identified, PagedQuery } from '@/api/queryHooks';
+import { useUserId } from '@/store/session';
 import { useTheme } from '@/theme/useTheme';
 import { Button } from '../Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
@@ -86,6 +87,7 @@ export function PaginatedList<Item extends Identified>({
   onScroll,
 }: PaginatedListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const userId = useUserId();
   const refreshControl = usePullToRefresh();
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
@@ -97,6 +99,9 @@ export function PaginatedList<Item extends Identified>({
 
   return (
     <FlashList
+      // An account change empties the data. A list that was off screen has measured its rows as
+      // 0 high, and would render none of the new ones.
+      key={userId}
       ref={listRef}
       data={query.data}
       keyExtractor={item => String(item.id)}

@@ -13,7 +13,7 @@ const pulse = {
 
 /** One gray shape. `className` gives its size and radius. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={clsx('bg-surface-muted', className)} />;
+  return <View className={clsx('bg-border', className)} />;
 }
 
 /** Pulses the shapes inside it, and announces them as one loading indicator. */
