@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
@@ -13,7 +14,7 @@ type ServeOptions = Pick<Parameters<typeof serve>[0], 'fetch' | 'port' | 'hostna
   pingIntervalMs?: number;
 };
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Closes every WebSocket, and resolves once the requests in progress have completed. */
   close(): Promise<void>;
@@ -53,6 +54,10 @@ export async function startHttpServer({
   return {
     port: (server.address() as AddressInfo).port,
     async close() {
+      // A busy keep-alive connection would otherwise be served indefinitely.
+      server.prependListener('request', (_request: IncomingMessage, response: ServerResponse) =>
+        response.setHeader('Connection', 'close')
+      );
       await Promise.all([closeWebSockets(webSocketServer), promisify(server.close.bind(server))()]);
     },
   };
