@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CropZoom, type CropZoomRefType } from 'react-native-zoom-toolkit';
@@ -78,7 +78,9 @@ export function CropModal({ photo, aspect, onCropped, onClose }: CropModalProps)
           >
             <Image
               source={{ uri: photo.uri }}
-              allowDownscaling={false}
+              contentFit="fill"
+              // Android crashes when it draws a bitmap above its size limit.
+              allowDownscaling={Platform.OS === 'android'}
               style={StyleSheet.absoluteFill}
             />
           </CropZoom>
