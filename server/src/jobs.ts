@@ -17,7 +17,7 @@ export const scheduledJobs: ScheduledJob[] = [
   { name: 'draw_due_giveaways', schedule: EVERY_MINUTE, run: drawDueGiveaways },
   { name: 'announce_opened_giveaways', schedule: EVERY_MINUTE, run: announceOpenedGiveaways },
   { name: 'finish_due_quizzes', schedule: EVERY_MINUTE, run: finishDueQuizzes },
-  { name: 'close_due_months', schedule: EVERY_HOUR, run: closeDueMonths },
+  { name: 'close_due_months', schedule: EVERY_MINUTE, run: closeDueMonths },
   { name: 'import_page_posts', schedule: EVERY_HOUR, run: importPagePosts },
   { name: 'purge_retained_data', schedule: EVERY_HOUR, run: purgeRetainedData },
   { name: 'send_win_emails', schedule: EVERY_MINUTE, run: sendWinEmails },
