@@ -61,6 +61,6 @@ test('a new member enters a contest, and staff approve the entry', async ({ page
 
   await page.reload();
   await expect(page.getByText('Approved', { exact: true })).toBeVisible();
-  await clickButton(page, CONTEST_TITLE);
+  await page.getByRole('button', { name: `, ${CONTEST_TITLE}` }).click();
   await expect(page.getByText('@new_member')).toBeAttached();
 });

@@ -38,9 +38,9 @@ async function createTools(page, language, session, getPath) {
       await page.mouse.wheel(0, distance);
     },
     capture: async name => {
-      await expect(page.getByRole('progressbar', { name: t('states.loading'), exact: true })).toHaveCount(
-        name.includes('loading') ? 1 : 0
-      );
+      await expect(
+        page.getByRole('progressbar', { name: t('states.loading'), exact: true })
+      ).toHaveCount(name.includes('loading') ? 1 : 0);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({ path: getPath(name) });
     },
