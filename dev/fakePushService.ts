@@ -1,6 +1,6 @@
 import type { PushService } from '@/services/push';
 
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   /** The token of each registration so far. */
   registrations: string[];
   emitNotification: () => void;

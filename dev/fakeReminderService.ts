@@ -1,6 +1,6 @@
 import type { Reminder, ReminderService } from '@/services/reminders';
 
-export interface FakeReminderService extends ReminderService {
+interface FakeReminderService extends ReminderService {
   scheduled: Map<string, Reminder>;
   /** Acts as a tap on a notification. */
   emitOpen: (path: string) => void;

@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 /** Starts the app on whatever the device has stored. `link` is a path such as `me/entries`. */
-export async function launchApp(services, link) {
+async function launchApp(services, link) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link ? `deskglow://${link}` : null);
   render(<App services={services} />);
   await screen.findAllByRole('button');

@@ -63,7 +63,7 @@ function getTemplateName(): string {
   return `deskglow_template_${computeSha256(JSON.stringify(migrations)).slice(0, 12)}`;
 }
 
-export interface ScratchDatabase {
+interface ScratchDatabase {
   url: string;
   drop(): Promise<void>;
 }

@@ -4,7 +4,7 @@ import { WebSocket } from 'ws';
 import { createApp } from '../src/app.ts';
 import { startHttpServer } from '../src/platform/http/server.ts';
 
-export const waitUntil = check => vi.waitFor(check, { timeout: 20_000, interval: 10 });
+const waitUntil = check => vi.waitFor(check, { timeout: 20_000, interval: 10 });
 
 /** A server instance that shares only the database and clock with others. Closed after the test. */
 export async function startInstance(dependencies, options) {

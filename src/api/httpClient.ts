@@ -6,7 +6,7 @@ import { syncServerClock } from './serverClock';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
+type SendRequest = <Body>(config: AxiosRequestConfig) => Promise<Body>;
 
 async function sendWithToken<Body>(
   http: AxiosInstance,

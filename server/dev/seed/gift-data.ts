@@ -53,7 +53,7 @@ export const seedGiftData = {
   },
 };
 
-export type SeedGift = keyof typeof seedGiftData;
+type SeedGift = keyof typeof seedGiftData;
 
 const HANOI = 'Thành phố Hà Nội';
 const SAIGON = 'Thành phố Hồ Chí Minh';

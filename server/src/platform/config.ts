@@ -31,7 +31,7 @@ const FacebookVariables = z.object({
   FACEBOOK_PAGE_TOKEN: z.string(),
 });
 
-export interface Config extends z.infer<typeof ServerVariables> {
+interface Config extends z.infer<typeof ServerVariables> {
   contactEmail: string;
   media: { directory: string } | { bucket: S3Bucket };
   facebookPage?: FacebookPage;

@@ -9,7 +9,7 @@ import {
   startOfMonth,
 } from 'date-fns';
 
-const TIME_ZONE = 'Asia/Ho_Chi_Minh';
+export const TIME_ZONE = 'Asia/Ho_Chi_Minh';
 
 const calendarUnits = {
   day: { getStart: startOfDay, add: addDays },
@@ -17,7 +17,7 @@ const calendarUnits = {
   month: { getStart: startOfMonth, add: addMonths },
 };
 
-export type CalendarUnit = keyof typeof calendarUnits;
+type CalendarUnit = keyof typeof calendarUnits;
 
 /** A half-open interval. `startDate` is its first day in Vietnam, as YYYY-MM-DD. */
 export interface Period {

@@ -4,7 +4,7 @@ const FACEBOOK_HOST = /(^|\.)(facebook|fb)\.com$/;
 const FACEBOOK_POST_PATH = /\/(?:posts|permalink)\/(?:[^/]+\/)?(\d+|pfbid\w+)$/;
 const STARTS_WITH_HOST = /^[\w-]+(\.[\w-]+)+\//;
 
-export interface PostLink {
+interface PostLink {
   permalink: string;
   /** Equal for every spelling of the link to one post. */
   externalId: string;

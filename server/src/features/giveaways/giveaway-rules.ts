@@ -5,7 +5,7 @@ export type Giveaway = typeof giveaways.$inferSelect;
 
 export const GIVEAWAY_STATUSES = ['open', 'drawing', 'drawn', 'cancelled'] as const;
 
-export type GiveawayStatus = (typeof GIVEAWAY_STATUSES)[number];
+type GiveawayStatus = (typeof GIVEAWAY_STATUSES)[number];
 
 const DRAW_BYTE_COUNT = 8;
 

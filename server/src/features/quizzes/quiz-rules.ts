@@ -7,13 +7,13 @@ const MAX_QUESTION_SCORE = 1000;
 const RESULT_DELAY_MS = 1000;
 const RESULT_DURATION_MS = 5000;
 
-export interface Schedule {
+interface Schedule {
   startsAt: Date;
   questionSeconds: number;
   questionCount: number;
 }
 
-export interface QuestionTimes {
+interface QuestionTimes {
   startsAt: Date;
   endsAt: Date;
   resultAt: Date;

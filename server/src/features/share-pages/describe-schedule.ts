@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { format } from 'date-fns';
+import { TIME_ZONE } from '../../platform/vietnam-time.ts';
 import type { Locale } from '../../platform/locale.ts';
 import { texts } from './texts.ts';
 
@@ -11,7 +12,7 @@ interface Schedule {
 
 /** In Vietnam time, with its offset: the server does not know the visitor's time zone. */
 function formatTime(time: Date, locale: Locale): string {
-  return `${format(time, texts[locale].timePattern, { in: tz('Asia/Ho_Chi_Minh') })} (GMT+7)`;
+  return `${format(time, texts[locale].timePattern, { in: tz(TIME_ZONE) })} (GMT+7)`;
 }
 
 export function describeSchedule(

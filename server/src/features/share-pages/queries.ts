@@ -14,7 +14,7 @@ import { describeSchedule } from './describe-schedule.ts';
 import type { SharedContent } from './render-share-page.ts';
 import { texts } from './texts.ts';
 
-export type FindSharedContent = (
+type FindSharedContent = (
   dependencies: Dependencies,
   id: string,
   locale: Locale

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { asc, desc, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { Id, TimestampInput } from './schemas.ts';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 /** The extra row reveals whether another page exists. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;

@@ -13,7 +13,7 @@ type QuestionFields = Omit<Extract<ServerMessage, { type: 'question' }>, 'type'>
 /** Returns the frame that tells one player the state of the quiz. */
 export type FrameEncoder = (userId: string) => string;
 
-export interface Broadcast {
+interface Broadcast {
   /** Changes exactly when the players need a new frame. */
   key: string;
   loadEncoder(): FrameEncoder | Promise<FrameEncoder>;
