@@ -106,6 +106,19 @@ it('deletes two members who reported each other without a deadlock', async () =>
   expect((await Promise.all(responses)).map(response => response.status)).toEqual([204, 204]);
 });
 
+it('refuses a report that waits for the deletion of its target', async () => {
+  const member = await createMember(dependencies);
+  const reporter = await createMember(dependencies);
+  const report = { targetType: 'user', targetId: member.id, reason: 'An advert' };
+
+  const statuses = await sendQueued(member.id, [
+    () => actAs(member).delete('/me'),
+    () => actAs(reporter).post('/reports', report),
+  ]);
+
+  expect(statuses).toEqual([204, 404]);
+});
+
 it('refuses an upload whose processing ends after the deletion', async () => {
   const member = await createMember(dependencies);
   await actAs(member).delete('/me');
