@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { hasErrorCode } from '@/api/ApiError';
@@ -39,19 +39,23 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
 
   async function submitSetup({ photos, ...fields }: SetupFormValues): Promise<void> {
     const photoUrls = await Promise.all(photos.map(uploads.ensureUploaded));
-    const setupId = await saveSetup
-      .mutateAsync({ ...fields, photoUrls })
-      .catch((error: unknown) => {
-        // An upload has expired, so the next attempt repeats them.
-        if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.discardUpload);
-        throw error;
-      });
+    await saveSetup.mutateAsync({ ...fields, photoUrls }).catch((error: unknown) => {
+      // An upload has expired, so the next attempt repeats them.
+      if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.discardUpload);
+      throw error;
+    });
     showSuccessToast(t('editor.saved'));
-    if (!navigation.isFocused()) return;
-    navigation.dispatch(
-      setup ? StackActions.pop() : StackActions.replace('SetupDetail', { setupId })
-    );
   }
+
+  // An effect, because a discard prompt blocks navigation until it has rendered the saved state.
+  const isNew = !setup;
+  useEffect(() => {
+    const setupId = saveSetup.data;
+    if (!setupId || !navigation.isFocused()) return;
+    navigation.dispatch(
+      isNew ? StackActions.replace('SetupDetail', { setupId }) : StackActions.pop()
+    );
+  }, [saveSetup.data, isNew, navigation]);
 
   function leaveDeletedSetup(): void {
     showSuccessToast(t('editor.deleted'));
@@ -64,8 +68,12 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
   const isAwaitingUploads = form.isSubmitting && !saveSetup.isPending && !saveSetup.isSuccess;
 
   return (
-    <FormBody form={form} submitLabel={t('common:actions.save')} keepsDraft={isDeleting}>
-      {!setup && !form.isSubmitting && <SetupLimitNotice />}
+    <FormBody
+      form={form}
+      submitLabel={t('common:actions.save')}
+      keepsDraft={isDeleting || saveSetup.isSuccess}
+    >
+      {isNew && !form.isSubmitting && !saveSetup.isSuccess && <SetupLimitNotice />}
       {/* A save can wait for uploads, and would not include an edit made in that time. */}
       <View pointerEvents={form.isSubmitting ? 'none' : 'auto'} className="gap-4">
         <TextField
