@@ -14,7 +14,10 @@ interface NotificationContent {
   detail?: string | null;
 }
 
-/** Notifies, in one statement, every registered account whose `users` row matches `recipients`. */
+/**
+ * Notifies, in one statement, every registered account whose `users` row matches `recipients`.
+ * The row lock waits for a concurrent account deletion, and then skips that account.
+ */
 export async function createNotifications(
   transaction: Transaction,
   recipients: SQL,
@@ -27,6 +30,7 @@ export async function createNotifications(
     select ${users.id}, ${type}, ${targetId ?? null}, ${subject}, ${detail ?? null}, ${isEmailPending}, ${now}
     from ${users}
     where ${users.registeredAt} is not null and ${users.deletedAt} is null and ${recipients}
+    for key share of ${users}
   `);
 }
 

@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { createAddress } from '../../../dev/factories/addresses.ts';
+import { createContest } from '../../../dev/factories/contests.ts';
 import { createGift, createRedemption } from '../../../dev/factories/gifts.ts';
 import { grantPoints } from '../../../dev/factories/ledger.ts';
 import { createReport } from '../../../dev/factories/moderation.ts';
@@ -9,7 +10,9 @@ import { createHeart, createSetup } from '../../../dev/factories/setups.ts';
 import { createMember } from '../../../dev/factories/users.ts';
 import { waitForBlockedQueries } from '../../../test/locks.ts';
 import { createTestApp } from '../../../test/test-app.ts';
+import { announceOpenedContests } from '../../features/contests/announce-opened-contests.ts';
 import { gifts } from '../../platform/database/schema/gifts.ts';
+import { notifications } from '../../platform/database/schema/notifications.ts';
 import { hearts, setups } from '../../platform/database/schema/setups.ts';
 import { blocks, users } from '../../platform/database/schema/users.ts';
 import { lockUsers } from '../../platform/database/user-locks.ts';
@@ -117,6 +120,24 @@ it('refuses a report that waits for the deletion of its target', async () => {
   ]);
 
   expect(statuses).toEqual([204, 404]);
+});
+
+it('skips the member in an announcement that starts during the deletion', async () => {
+  const member = await createMember(dependencies);
+  await createContest(dependencies);
+
+  // The table lock pauses the deletion after it has marked the account.
+  const operations = [];
+  await database.transaction(async transaction => {
+    await transaction.execute(sql`lock table reports`);
+    operations.push(actAs(member).delete('/me'));
+    await waitForBlockedQueries(database, 1);
+    operations.push(announceOpenedContests(dependencies));
+    await waitForBlockedQueries(database, 2);
+  });
+  await Promise.all(operations);
+
+  expect(await database.$count(notifications, eq(notifications.userId, member.id))).toBe(0);
 });
 
 it('refuses an upload whose processing ends after the deletion', async () => {
