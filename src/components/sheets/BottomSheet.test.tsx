@@ -1,4 +1,5 @@
 import '@/i18n/i18n';
+import { NavigationContainer } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
 import { Text } from '../Text';
 import { BottomSheet } from './BottomSheet';
@@ -6,12 +7,14 @@ import { SheetHost } from './SheetHost';
 
 function Page({ sheetTitles }) {
   return (
-    <SheetHost>
-      <Text>Page</Text>
-      {sheetTitles.map(title => (
-        <BottomSheet key={title} title={title} onClose={() => undefined} />
-      ))}
-    </SheetHost>
+    <NavigationContainer>
+      <SheetHost>
+        <Text>Page</Text>
+        {sheetTitles.map(title => (
+          <BottomSheet key={title} title={title} onClose={() => undefined} />
+        ))}
+      </SheetHost>
+    </NavigationContainer>
   );
 }
 

@@ -6,15 +6,16 @@ import { create } from 'zustand';
 /** In opening order. */
 const useOpenSheetsStore = create<{ ids: string[] }>(() => ({ ids: [] }));
 
-/** Registers the calling sheet while it is mounted. Returns whether a later sheet covers it. */
-export function useIsSheetCovered(): boolean {
+/** Registers the calling sheet while `isVisible`. Returns whether no later sheet covers it. */
+export function useIsTopSheet(isVisible: boolean): boolean {
   const id = useId();
   useEffect(() => {
+    if (!isVisible) return;
     const { setState } = useOpenSheetsStore;
     setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => setState(({ ids }) => ({ ids: ids.filter(openId => openId !== id) }));
-  }, [id]);
-  return useOpenSheetsStore(({ ids }) => ids.slice(0, -1).includes(id));
+  }, [id, isVisible]);
+  return useOpenSheetsStore(({ ids }) => isVisible && !ids.slice(0, -1).includes(id));
 }
 
 /** Renders sheets above `children`. Android has no modal views, so TalkBack needs these hidden. */

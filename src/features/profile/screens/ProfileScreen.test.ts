@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/actions';
 import { renderApp, restartApp } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
@@ -64,9 +64,10 @@ it('saves the cropped avatar on Retry after a failure', async () => {
 });
 
 async function openReportSheet() {
-  await renderApp(server, { user: await server.runFactory('createMember'), link });
+  const services = await renderApp(server, { user: await server.runFactory('createMember'), link });
   await pressButton('More options');
   await pressButton('Report member');
+  return services;
 }
 
 it('requires a category for a report', async () => {
@@ -84,6 +85,17 @@ it('requires details for a report in the "other" category', async () => {
   await pressButton('Send report');
 
   expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+});
+
+it('hides the report sheet while a link shows another screen, and keeps its text', async () => {
+  const { reminders } = await openReportSheet();
+  await fillField('Details (optional)', 'Half typed');
+
+  await act(async () => reminders.emitOpen('quiz'));
+  expect(screen.queryByText('Report this member')).not.toBeOnTheScreen();
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Details (optional)')).toHaveDisplayValue('Half typed');
 });
 
 it('adds a report to the staff queue', async () => {
