@@ -3,7 +3,7 @@ export interface PhotoSize {
   height: number;
 }
 
-/** In pixels of the upright photo. */
+/** In the coordinates of `measurePhoto`. */
 export interface CropRectangle extends PhotoSize {
   originX: number;
   originY: number;
@@ -20,7 +20,7 @@ export interface PhotoPicker {
 }
 
 export interface PhotoProcessor {
-  /** The size after the EXIF orientation is applied. */
+  /** The upright size in pixels as decoded, which is below the file's for a very large photo. */
   measurePhoto(uri: string): Promise<PhotoSize>;
   /** Resolves to the URI of an upright JPEG of at most 2,048 px. */
   convertToJpeg(uri: string, crop?: CropRectangle): Promise<string>;
