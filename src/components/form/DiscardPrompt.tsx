@@ -3,12 +3,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 
+interface DiscardPromptProps {
+  hasUnsavedEdits: boolean;
+  onDiscard?: () => void;
+}
+
 /** Asks before the screen closes with unsaved edits, by button, gesture or Android back. */
 export function DiscardPrompt({
   hasUnsavedEdits,
-}: {
-  hasUnsavedEdits: boolean;
-}): ReactElement | null {
+  onDiscard,
+}: DiscardPromptProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -22,7 +26,10 @@ export function DiscardPrompt({
       action={{
         label: t('discard.confirm'),
         variant: 'danger',
-        onPress: () => navigation.dispatch(blockedAction),
+        onPress: () => {
+          onDiscard?.();
+          navigation.dispatch(blockedAction);
+        },
       }}
       onClose={() => setBlockedAction(null)}
     />

@@ -12,7 +12,7 @@ import type { Form } from './useForm';
 interface FormBodyProps<Values> {
   form: Form<Values>;
   submitLabel: string;
-  /** The screen stores the edits itself, so closing it needs no prompt. */
+  /** The screen stores the edits itself, and decides whether closing it needs a prompt. */
   keepsDraft?: boolean;
   children: ReactNode;
 }

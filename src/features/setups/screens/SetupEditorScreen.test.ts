@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/actions';
 import { createFakePhotoPicker, createPhotoUri } from '../../../../test/fakes/photos';
-import { renderApp } from '../../../../test/renderApp';
+import { renderApp, restartApp } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
 
 const server = setUpTestServer();
@@ -13,18 +13,19 @@ beforeEach(async () => {
 });
 
 /** The width of each photo identifies it in the saved setup. */
-async function fillNewSetup(photoWidths = [800], services = {}) {
+async function fillNewSetup(photoWidths = [800], overrides = {}) {
   const pickFromLibrary = () => Promise.all(photoWidths.map(width => createPhotoUri(width)));
-  await renderApp(server, {
+  const services = await renderApp(server, {
     user: member,
     link: 'me/setups',
-    services: { ...services, photoPicker: createFakePhotoPicker({ pickFromLibrary }) },
+    services: { ...overrides, photoPicker: createFakePhotoPicker({ pickFromLibrary }) },
   });
   await pressButton('Build my setup');
   await fillField('Title', 'Góc nhỏ');
   await pressButton('Add photos');
   await pressButton('Choose from library');
   await screen.findByRole('button', { name: 'Remove photo 1' });
+  return services;
 }
 
 async function openExistingSetup() {
@@ -125,4 +126,40 @@ it('asks before closing while a save waits for an upload', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('draft', () => {
+  it('restores the edits and adds the photo after Android ends the process behind the camera', async () => {
+    const services = await fillNewSetup([601]);
+    const photoPicker = createFakePhotoPicker({ recoverPendingPhoto: () => createPhotoUri(602) });
+
+    await restartApp({ ...services, photoPicker }, 'me/setups');
+    await pressButton('Build my setup');
+    await screen.findByRole('button', { name: 'Remove photo 2' });
+
+    expect(await saveSetup()).toMatchObject([
+      { title: 'Góc nhỏ', photos: [{ width: 601 }, { width: 602 }] },
+    ]);
+  });
+
+  it('is cleared by discarding it after a restart', async () => {
+    await restartApp(await fillNewSetup(), 'me/setups');
+    await pressButton('Build my setup');
+
+    await pressButton('Close');
+    await pressButton('Discard changes');
+    await pressButton('Build my setup');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  it('is cleared by a save', async () => {
+    await fillNewSetup();
+    await saveSetup();
+
+    await pressButton('Back');
+    await pressButton('Add a setup');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
 });

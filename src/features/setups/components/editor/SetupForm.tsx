@@ -10,6 +10,7 @@ import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import { showSuccessToast } from '@/components/toasts';
+import { useAccountValue } from '@/store/accountValues';
 import { useDeleteSetup, useSaveSetup } from '../../api/hooks';
 import { usePhotoUploads } from '../../hooks/usePhotoUploads';
 import {
@@ -35,7 +36,10 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
   const uploads = usePhotoUploads();
   const saveSetup = useSaveSetup(setup?.id);
   const deleteSetup = useDeleteSetup();
-  const [initialValues] = useState(() => getInitialSetupValues(setup));
+  // The draft restores the editor after Android ends the process, as it may behind the camera.
+  const [draft, setDraft] = useAccountValue<SetupFormValues>(`setupDraft:${setup?.id ?? 'new'}`);
+  const [restoredDraft] = useState(draft);
+  const [initialValues] = useState(() => restoredDraft ?? getInitialSetupValues(setup));
 
   async function submitSetup({ photos, ...fields }: SetupFormValues): Promise<void> {
     const photoUrls = await Promise.all(photos.map(uploads.ensureUploaded));
@@ -44,6 +48,7 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
       if (hasErrorCode(error, 'invalid_photo')) photos.forEach(uploads.discardUpload);
       throw error;
     });
+    setDraft(undefined);
     showSuccessToast(t('editor.saved'));
   }
 
@@ -58,6 +63,7 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
   }, [saveSetup.data, isNew, navigation]);
 
   function leaveDeletedSetup(): void {
+    setDraft(undefined);
     showSuccessToast(t('editor.deleted'));
     // The screen below the editor shows the deleted setup.
     if (navigation.isFocused()) navigation.dispatch(StackActions.pop(2));
@@ -65,14 +71,14 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
 
   const form = useForm({ initialValues, schema: setupSchema, onSubmit: submitSetup });
   const isDeleting = deleteSetup.isPending || deleteSetup.isSuccess;
-  const isAwaitingUploads = form.isSubmitting && !saveSetup.isPending && !saveSetup.isSuccess;
+  // Not `form.isSubmitting`: closing the editor cancels the queued uploads, and the save with them.
+  const isSaving = saveSetup.isPending || saveSetup.isSuccess;
+  const hasEdits = form.dirty || restoredDraft !== undefined;
+
+  useEffect(() => setDraft(hasEdits ? form.values : undefined), [hasEdits, form.values, setDraft]);
 
   return (
-    <FormBody
-      form={form}
-      submitLabel={t('common:actions.save')}
-      keepsDraft={isDeleting || saveSetup.isSuccess}
-    >
+    <FormBody form={form} submitLabel={t('common:actions.save')} keepsDraft>
       {isNew && !form.isSubmitting && !saveSetup.isSuccess && <SetupLimitNotice />}
       {/* A save can wait for uploads, and would not include an edit made in that time. */}
       <View pointerEvents={form.isSubmitting ? 'none' : 'auto'} className="gap-4">
@@ -96,8 +102,10 @@ export function SetupForm({ setup, gearChange }: SetupFormProps): ReactElement {
           />
         )}
       </View>
-      {/* Closing the editor cancels the queued uploads, and the save with them. */}
-      <DiscardPrompt hasUnsavedEdits={isAwaitingUploads} />
+      <DiscardPrompt
+        hasUnsavedEdits={hasEdits && !isSaving && !isDeleting}
+        onDiscard={() => setDraft(undefined)}
+      />
     </FormBody>
   );
 }
