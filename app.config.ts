@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     package: APP_ID,
     // A backup would copy the session, the cached addresses and the entry draft off the device.
     allowBackup: false,
+    // Without it, Android 12 and later may delay a quiz reminder by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries and the template request these for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

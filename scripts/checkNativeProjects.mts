@@ -11,7 +11,12 @@ const PROJECT_FILES = ['app.config.ts', 'package.json', 'assets'];
 const APP_GROUP = 'group.app.deskglow';
 
 /** Those of the app's own manifest. Gradle later merges in the libraries' permissions. */
-const ANDROID_PERMISSIONS = ['INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+const ANDROID_PERMISSIONS = [
+  'INTERNET',
+  'SCHEDULE_EXACT_ALARM',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 /** Libraries request these, so the manifest must remove them during the merge. */
 const REMOVED_ANDROID_PERMISSIONS = [

@@ -11,6 +11,8 @@ export interface Reminder {
 /** Local notifications, which need no server. */
 export interface ReminderService {
   requestPermission(): Promise<boolean>;
+  /** Defined where reminders are inexact until the member allows exact alarms in Settings. */
+  openExactAlarmSettings?: () => Promise<void>;
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;

@@ -1,7 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 import type { ReminderService } from '../reminders';
 
 const CHANNEL_ID = 'default';
+/** From Android 14, SCHEDULE_EXACT_ALARM is denied until the member grants it. */
+const NEEDS_EXACT_ALARM_GRANT = Platform.OS === 'android' && Platform.Version >= 34;
 
 // Without a handler, a reminder that is due while the app is open is not shown.
 Notifications.setNotificationHandler({
@@ -30,6 +33,9 @@ export const deviceReminderService: ReminderService = {
     });
     return (await Notifications.requestPermissionsAsync()).granted;
   },
+  openExactAlarmSettings: NEEDS_EXACT_ALARM_GRANT
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : undefined,
   async schedule({ id, title, body, time, path }) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,

@@ -1,6 +1,8 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
+import { MenuRow } from '@/components/MenuRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showErrorToast, showInfoToast } from '@/components/toasts';
 import { useMemberAction } from '@/features/auth/hooks/useMemberAction';
@@ -10,6 +12,7 @@ import { REMINDER_LEAD_MINUTES, useQuizReminderSetting } from '../hooks/useQuizR
 export function QuizReminderRow(): ReactElement {
   const { t } = useTranslation('quiz');
   const { reminders } = useServices();
+  const { openExactAlarmSettings } = reminders;
   const runAsMember = useMemberAction();
   const [isOn, setIsOn] = useQuizReminderSetting();
 
@@ -30,6 +33,13 @@ export function QuizReminderRow(): ReactElement {
             : setIsOn(false)
         }
       />
+      {isOn && openExactAlarmSettings && (
+        <MenuRow
+          icon={AlarmClock}
+          label={t('reminder.allowExactAlarms')}
+          onPress={() => void openExactAlarmSettings().catch(showErrorToast)}
+        />
+      )}
     </Card>
   );
 }

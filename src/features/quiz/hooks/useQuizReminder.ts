@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getServerTime } from '@/api/serverClock';
@@ -25,20 +26,29 @@ export function useQuizReminderSync(nextQuiz: Schemas['NextQuiz'] | undefined): 
 
   useEffect(() => {
     if (!isLoaded) return;
-    const delayMs = startsAt
-      ? Date.parse(startsAt) - REMINDER_LEAD_MINUTES * 60_000 - getServerTime()
-      : 0;
-    const update =
-      isOn && title && delayMs > 0
-        ? reminders.schedule({
-            id: REMINDER_ID,
-            title,
-            body: t('reminder.body', { minutes: REMINDER_LEAD_MINUTES }),
-            // The device fires it by its own clock.
-            time: new Date(Date.now() + delayMs),
-            path: 'quiz',
-          })
-        : reminders.cancel(REMINDER_ID);
-    update.catch(showErrorToast);
+
+    function updateReminder(): void {
+      const delayMs = startsAt
+        ? Date.parse(startsAt) - REMINDER_LEAD_MINUTES * 60_000 - getServerTime()
+        : 0;
+      const update =
+        isOn && title && delayMs > 0
+          ? reminders.schedule({
+              id: REMINDER_ID,
+              title,
+              body: t('reminder.body', { minutes: REMINDER_LEAD_MINUTES }),
+              // The device fires it by its own clock.
+              time: new Date(Date.now() + delayMs),
+              path: 'quiz',
+            })
+          : reminders.cancel(REMINDER_ID);
+      update.catch(showErrorToast);
+    }
+
+    updateReminder();
+    // An exact-alarm grant from Settings applies only to reminders that are scheduled after it.
+    return focusManager.subscribe(isFocused => {
+      if (isFocused) updateReminder();
+    });
   }, [isLoaded, isOn, title, startsAt, reminders, t]);
 }

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeReminderService } from '../../../../dev/fakeReminderService';
 import { fillField, pressButton, pressControl } from '../../../../test/actions';
 import { renderApp } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
@@ -8,8 +9,8 @@ const server = setUpTestServer();
 
 const HOUR_MS = 3_600_000;
 
-const openLobby = async () =>
-  renderApp(server, { user: await server.runFactory('createMember'), link: 'quiz' });
+const openLobby = async services =>
+  renderApp(server, { user: await server.runFactory('createMember'), link: 'quiz', services });
 const openStaffQuizzes = async () =>
   renderApp(server, { user: await server.runFactory('createStaff'), link: 'staff/quizzes' });
 
@@ -41,6 +42,21 @@ describe('a member', () => {
     await waitFor(() => expect(reminders.scheduled.has('quiz')).toBe(true));
     const leadMinutes = (Date.parse(quiz.startsAt) - reminders.scheduled.get('quiz').time) / 60_000;
     expect(leadMinutes).toBeCloseTo(5, 0);
+  });
+
+  it('has the reminder scheduled again on returning from the exact-alarm settings', async () => {
+    await server.runFactory('createQuiz');
+    const openExactAlarmSettings = async () => focusManager.setFocused(false);
+    const reminders = { ...createFakeReminderService(), openExactAlarmSettings };
+    await openLobby({ reminders });
+    const reminderSwitch = await screen.findByLabelText('Remind me');
+    await act(async () => fireEvent(reminderSwitch, 'valueChange', true));
+    await pressButton('Allow on-time reminders');
+    reminders.scheduled.clear();
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(reminders.scheduled.has('quiz')).toBe(true);
   });
 
   it('plays through to the champion', async () => {
