@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isSetupVisible } from '../../core/visibility/predicates.ts';
 import {
   gearItems,
@@ -11,9 +11,10 @@ import type { Dependencies } from '../../platform/dependencies.ts';
 import type { GearSuggestionQuery } from './schemas.ts';
 
 const MAX_SUGGESTION_COUNT = 8;
-// These three bound the work, however many gear items match a short prefix.
-const POPULARITY_SAMPLE_SIZE = 4000;
+// These four bound the work, however many gear items match a short prefix.
+const POPULARITY_SAMPLE_SIZE = 1500;
 const MAX_ALPHABETICAL_COUNT = 40;
+const VISIBILITY_SAMPLE_SIZE = 50;
 const SPELLING_SAMPLE_SIZE = 5;
 
 const MAX_CODE_POINT = '\u{10FFFF}';
@@ -27,6 +28,7 @@ export async function listGearSuggestions(
   const [name, key, keyPrefix] = brand
     ? [gearItems.model, gearItems.productKey, toProductKey(brand, prefix)]
     : [gearItems.brand, gearItems.brandKey, toGearKey(prefix)];
+  const isInScope = brand ? eq(gearItems.brandKey, toGearKey(brand)) : sql`true`;
   // The ~<~ operators compare bytes, as the text_pattern_ops indexes do.
   const keyLimit = sql`(${keyPrefix} || ${MAX_CODE_POINT})`;
   const firstInRange = sql`${key} ~<~ ${keyLimit} order by ${key} using ~<~ limit 1`;
@@ -41,7 +43,7 @@ export async function listGearSuggestions(
       from alphabetical where alphabetical.key is not null
     ), ranked as (
       select key, sum(weight) as use_count from (
-        (select ${key} as key, 1 as weight from ${gearItems} order by ${gearItems.setupId} limit ${POPULARITY_SAMPLE_SIZE})
+        (select ${key} as key, 1 as weight from ${gearItems} where ${isInScope} order by ${gearItems.setupId} limit ${POPULARITY_SAMPLE_SIZE})
         union all
         (select key, 0 from alphabetical limit ${MAX_ALPHABETICAL_COUNT})
       ) candidates
@@ -50,11 +52,13 @@ export async function listGearSuggestions(
     )
     select spelling.name from ranked, lateral (
       select mode() within group (order by name) as name from (
-        select ${name} as name from ${gearItems}
-        join ${setups} on ${setups.id} = ${gearItems.setupId}
+        select item.name from (
+          select ${name} as name, ${gearItems.setupId} from ${gearItems} where ${key} = ranked.key
+          order by ${gearItems.setupId} limit ${VISIBILITY_SAMPLE_SIZE}
+        ) item
+        join ${setups} on ${setups.id} = item.setup_id
         join ${users} on ${users.id} = ${setups.userId}
-        where ${key} = ranked.key and ${isSetupVisible(viewerId)}
-        order by ${gearItems.setupId} limit ${SPELLING_SAMPLE_SIZE}
+        where ${isSetupVisible(viewerId)} limit ${SPELLING_SAMPLE_SIZE}
       ) sample
     ) spelling
     where spelling.name <> ''
