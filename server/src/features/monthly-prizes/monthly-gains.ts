@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, type SQL, sql } from 'drizzle-orm';
 import { EARNING_REASONS } from '../../core/ledger/create-ledger-entry.ts';
 import { memberColumns } from '../../core/members/member-summary.ts';
 import { isEligibleMember } from '../../core/visibility/predicates.ts';
@@ -10,6 +10,8 @@ import { getMonthPeriod } from './months.ts';
 import type { EligibleMemberCursor } from './schemas.ts';
 
 export const GAIN_THRESHOLD = 1000;
+/** The limit of the integer column. */
+const MAX_POINTS = 2 ** 31 - 1;
 
 const gain = sql<number>`coalesce(sum(${ledgerEntries.delta}), 0)::integer`;
 
@@ -55,19 +57,28 @@ export function rankMonthlyGains(
   month: string,
   { limit, cursor }: { limit: number; cursor?: EligibleMemberCursor }
 ): Promise<RankedGain[]> {
-  const keyset = createKeyset([gain, sql`-${lastEntryId}`], 'desc', cursor);
-  return (
-    database
-      .select({ ...memberColumns, gain, lastEntryId })
-      .from(users)
-      .innerJoin(ledgerEntries, isEarnedInMonth(month))
-      // A gain never exceeds the lifetime points, so most members' entries need not be summed.
-      .where(and(isEligibleMember, gte(users.points, GAIN_THRESHOLD)))
-      .groupBy(users.id)
-      .having(and(gte(gain, GAIN_THRESHOLD), keyset.condition))
-      .orderBy(...keyset.order)
-      .limit(limit)
+  const earnings = database
+    .select({ gain: gain.as('gain'), lastEntryId: lastEntryId.as('last_entry_id') })
+    .from(ledgerEntries)
+    .where(isEarnedInMonth(month))
+    .as('earnings');
+  // A gain never exceeds the lifetime points, so most members' entries need not be summed.
+  // PostgreSQL uses `users_points_board_index` only for a closed range of the negated points.
+  const hasEnoughPoints = between(sql`-${users.points}`, -MAX_POINTS, -GAIN_THRESHOLD);
+  const keyset = createKeyset(
+    [sql`${earnings.gain}`, sql`-${earnings.lastEntryId}`],
+    'desc',
+    cursor
   );
+  return database
+    .select({ ...memberColumns, gain: earnings.gain, lastEntryId: earnings.lastEntryId })
+    .from(users)
+    .crossJoinLateral(earnings)
+    .where(
+      and(isEligibleMember, hasEnoughPoints, gte(earnings.gain, GAIN_THRESHOLD), keyset.condition)
+    )
+    .orderBy(...keyset.order)
+    .limit(limit);
 }
 
 /** The cursor that continues `rankMonthlyGains` after `row`. */
