@@ -1,8 +1,7 @@
-import { and, eq, gt, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import { photoColumns, toPhoto } from '../../core/media/photo.ts';
 import { splitPrizes } from '../../core/prizes/split-prizes.ts';
-import { isEntryPublished } from '../../core/visibility/predicates.ts';
-import { contests, entries } from '../../platform/database/schema/contests.ts';
+import { contests } from '../../platform/database/schema/contests.ts';
 import { media } from '../../platform/database/schema/media.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { createNotFoundError } from '../../platform/errors.ts';
@@ -14,7 +13,7 @@ import {
 } from '../../platform/http/pagination.ts';
 import { type ContestState, getContestState } from './contest-rules.ts';
 import { findOwnEntry } from './own-entry-queries.ts';
-import { listWinners } from './public-entry-queries.ts';
+import { listWinners, publishedEntryCount } from './public-entry-queries.ts';
 import type { ContestDetail, ContestListQuery, ContestSummary } from './schemas.ts';
 
 /** The SQL counterpart of `getContestState`. */
@@ -43,10 +42,7 @@ async function selectContests(
     .select({
       contest: contests,
       cover: photoColumns,
-      entryCount: database.$count(
-        entries,
-        and(eq(entries.contestId, contests.id), isEntryPublished)
-      ),
+      entryCount: sql<number>`coalesce(${contests.finalEntryCount}, ${publishedEntryCount})`,
     })
     .from(contests)
     .innerJoin(media, eq(media.id, contests.coverId))

@@ -1,4 +1,4 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { photoColumns, toPhoto } from '../../core/media/photo.ts';
 import { memberColumns, toMemberSummary } from '../../core/members/member-summary.ts';
 import {
@@ -6,7 +6,7 @@ import {
   isEntryPublished,
   isEntryVisible,
 } from '../../core/visibility/predicates.ts';
-import { contestResults, entries } from '../../platform/database/schema/contests.ts';
+import { contestResults, contests, entries } from '../../platform/database/schema/contests.ts';
 import { media } from '../../platform/database/schema/media.ts';
 import { users } from '../../platform/database/schema/users.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
@@ -18,6 +18,9 @@ import {
   type TimeCursor,
 } from '../../platform/http/pagination.ts';
 import type { ContestWinner, PublicEntry } from './schemas.ts';
+
+/** A subquery for a statement on `contests`. */
+export const publishedEntryCount = sql<number>`(select count(*)::integer from ${entries} where ${entries.contestId} = ${contests.id} and ${isEntryPublished})`;
 
 /** Selects no name, phone or note: those belong to the owner and staff. */
 async function selectPublicEntries(

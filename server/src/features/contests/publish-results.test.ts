@@ -50,6 +50,14 @@ describe('publishing results', () => {
     });
   });
 
+  it('keeps the entry count when an entrant later deletes the account', async () => {
+    await publishResults([second]);
+
+    await actAs(winner).delete('/me');
+
+    expect((await guest.get(`/contests/${contest.id}`)).body.entryCount).toBe(2);
+  });
+
   it('emails each winner once', async () => {
     await publishResults([first]);
 

@@ -10,7 +10,7 @@ import { lockUsers } from '../../platform/database/user-locks.ts';
 import type { Dependencies } from '../../platform/dependencies.ts';
 import { AppError } from '../../platform/errors.ts';
 import { lockUndecidedContest } from './lock-contest.ts';
-import { isCandidate } from './public-entry-queries.ts';
+import { isCandidate, publishedEntryCount } from './public-entry-queries.ts';
 
 interface Winner {
   entryId: string;
@@ -100,7 +100,10 @@ export function publishResults(
       );
       await awardBadges(transaction, userId, ['podium'], now);
     }
-    await transaction.update(contests).set({ resultsAt: now }).where(eq(contests.id, contestId));
+    await transaction
+      .update(contests)
+      .set({ resultsAt: now, finalEntryCount: publishedEntryCount })
+      .where(eq(contests.id, contestId));
     await recordStaffAction(
       transaction,
       { staffId, action: 'contest_results_published', targetId: contestId, subject: contest.title },

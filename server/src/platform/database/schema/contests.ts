@@ -29,6 +29,8 @@ export const contests = pgTable(
     endsAt: instant().notNull(),
     announcedAt: instant(),
     resultsAt: instant(),
+    /** Set with `resultsAt`, so that a page of finished contests counts no entries. */
+    finalEntryCount: integer(),
     cancelReason: text(),
   },
   table => [

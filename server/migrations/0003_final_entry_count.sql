@@ -1,0 +1,1 @@
+ALTER TABLE "contests" ADD COLUMN "final_entry_count" integer;
