@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
-/** Call once per test file. Forwards to `server` until `stall`, then answers no request. */
+/** Call once per test file. Forwards to `server` until `stallRequests`, then answers no request. */
 export function setUpStallingProxy(server) {
   const sockets = new Set();
   let isStalled = false;
@@ -19,14 +19,14 @@ export function setUpStallingProxy(server) {
     }
   });
 
-  function resume() {
+  function resumeForwarding() {
     isStalled = false;
     stalledData = '';
   }
 
   beforeAll(() => once(proxy.listen(0, '127.0.0.1'), 'listening'));
   afterEach(() => {
-    resume();
+    resumeForwarding();
     for (const socket of sockets) socket.destroy();
     sockets.clear();
   });
@@ -34,9 +34,9 @@ export function setUpStallingProxy(server) {
 
   return {
     getUrl: () => `http://127.0.0.1:${proxy.address().port}`,
-    stall: () => void (isStalled = true),
-    resume,
-    /** The raw HTTP that has arrived since `stall`. */
+    stallRequests: () => void (isStalled = true),
+    resumeForwarding,
+    /** The raw HTTP that has arrived since `stallRequests`. */
     getStalledData: () => stalledData,
   };
 }

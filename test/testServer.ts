@@ -9,7 +9,7 @@ const TOAST_EXIT_DURATION_MS = 300;
 /** Call once per test file. Each test starts with empty tables and the real time. */
 export function setUpTestServer() {
   const http = create();
-  const post = async (path, body = {}) => (await http.post(path, body)).data;
+  const postJson = async (path, body = {}) => (await http.post(path, body)).data;
   let serverProcess;
 
   beforeAll(async () => {
@@ -18,7 +18,7 @@ export function setUpTestServer() {
   });
   beforeEach(async () => {
     await http.delete('/test/faults');
-    await post('/test/reset');
+    await postJson('/test/reset');
   });
   afterAll(async () => {
     await serverProcess?.stop();
@@ -30,13 +30,13 @@ export function setUpTestServer() {
   return {
     getUrl: () => serverProcess.url,
     /** Calls a function from `server/dev/factories`, such as `createMember`. */
-    runFactory: (name, options) => post(`/test/factories/${name}`, options),
-    setTime: time => post('/test/clock', { time: new Date(time) }),
-    runJobs: () => post('/test/jobs'),
+    runFactory: (name, options) => postJson(`/test/factories/${name}`, options),
+    setTime: time => postJson('/test/clock', { time: new Date(time) }),
+    runJobs: () => postJson('/test/jobs'),
     getSignInCode: async email =>
       (await http.get('/test/sign-in-code', { params: { email } })).data.code,
     /** `kind` is `drop-request`, `drop-response` or `server-error`. */
-    failRequests: (route, kind, count = 1) => post('/test/faults', { route, kind, count }),
+    failRequests: (route, kind, count = 1) => postJson('/test/faults', { route, kind, count }),
     countRequests: async route =>
       (await http.get('/test/requests')).data.filter(logged => logged === route).length,
     /** Calls the API directly, as `user` or as a guest. */

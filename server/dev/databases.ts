@@ -22,7 +22,7 @@ function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-async function withAdminClient(action: (client: pg.Client) => Promise<unknown>): Promise<void> {
+async function runWithAdminClient(action: (client: pg.Client) => Promise<unknown>): Promise<void> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 5000,
@@ -43,7 +43,7 @@ async function withAdminClient(action: (client: pg.Client) => Promise<unknown>):
 
 /** Creates the database if it is missing, and applies the pending migrations. */
 export function prepareDatabase(databaseName: string): Promise<void> {
-  return withAdminClient(async client => {
+  return runWithAdminClient(async client => {
     // Parallel test files prepare the same template. The lock ends with the connection.
     await client.query('select pg_advisory_lock(hashtext($1))', [databaseName]);
     const { rowCount } = await client.query('select from pg_database where datname = $1', [
@@ -72,14 +72,14 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const templateName = getTemplateName();
   const name = `deskglow_scratch_${randomBytes(6).toString('hex')}`;
   await prepareDatabase(templateName);
-  await withAdminClient(async client => {
+  await runWithAdminClient(async client => {
     // PostgreSQL refuses to clone a database while `prepareDatabase` is connected to it.
     await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
     await client.query(`create database ${name} template ${templateName}`);
   });
   return {
     url: getDatabaseUrl(name),
-    drop: () => withAdminClient(client => client.query(`drop database ${name} with (force)`)),
+    drop: () => runWithAdminClient(client => client.query(`drop database ${name} with (force)`)),
   };
 }
 

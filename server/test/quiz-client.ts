@@ -11,9 +11,9 @@ export async function startInstance(dependencies, options) {
   const { fetch } = createApp({ ...dependencies });
   const server = await startHttpServer({ fetch, hostname: '127.0.0.1', port: 0, ...options });
   let pendingClose;
-  const close = () => (pendingClose ??= server.close());
-  onTestFinished(close);
-  return { port: server.port, close };
+  const closeServer = () => (pendingClose ??= server.close());
+  onTestFinished(closeServer);
+  return { port: server.port, close: closeServer };
 }
 
 export async function openSocket({ port }, options) {

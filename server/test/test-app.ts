@@ -61,7 +61,7 @@ export async function createTestApp() {
   }
 
   function createClient(getHeaders) {
-    const request = async (method, url, body) => {
+    const sendWithHeaders = async (method, url, body) => {
       const encoded = encodeBody(body);
       return sendRequest(url, {
         method,
@@ -70,11 +70,11 @@ export async function createTestApp() {
       });
     };
     return {
-      request,
-      get: url => request('GET', url),
-      post: (url, body) => request('POST', url, body),
-      put: (url, body) => request('PUT', url, body),
-      delete: (url, body) => request('DELETE', url, body),
+      request: sendWithHeaders,
+      get: url => sendWithHeaders('GET', url),
+      post: (url, body) => sendWithHeaders('POST', url, body),
+      put: (url, body) => sendWithHeaders('PUT', url, body),
+      delete: (url, body) => sendWithHeaders('DELETE', url, body),
     };
   }
 

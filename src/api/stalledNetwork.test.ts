@@ -28,7 +28,7 @@ it('times out after 15 seconds, keeps the typed input and succeeds on Retry', as
   await renderApp(proxy, { link: 'me' });
   await pressButton('Sign in');
   await fillField('Email', 'linh@example.com');
-  proxy.stall();
+  proxy.stallRequests();
   const timerCallbacks = recordTimerCallbacks(15_000);
   await pressButton('Send code');
   await waitFor(() => expect(proxy.getStalledData()).toContain('linh@example.com'));
@@ -38,7 +38,7 @@ it('times out after 15 seconds, keeps the typed input and succeeds on Retry', as
 
   expect(await screen.findByText('Deskglow took too long to answer.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('linh@example.com');
-  proxy.resume();
+  proxy.resumeForwarding();
   await pressButton('Retry');
   expect(await screen.findByText('Check your email')).toBeOnTheScreen();
 });
@@ -49,7 +49,7 @@ it('shows cached content on a cold start, before the server answers', async () =
   await waitFor(async () =>
     expect(await AsyncStorage.getItem('queryCache')).toContain('Neon Nights')
   );
-  proxy.stall();
+  proxy.stallRequests();
 
   await restartApp(services);
 

@@ -8,9 +8,9 @@ import { Text } from '../Text';
 import { SubmitButton } from './SubmitButton';
 import { TextField } from './TextField';
 import { useForm } from './useForm';
-import { requiredText } from './validators';
+import { createRequiredTextSchema } from './validators';
 
-const schema = object({ reason: requiredText(limits.ReasonInput.reason) });
+const schema = object({ reason: createRequiredTextSchema(limits.ReasonInput.reason) });
 
 interface ReasonSheetProps extends SheetProps {
   title: string;

@@ -9,7 +9,7 @@ export function countCharacters(text: string): number {
   return [...text.trim().normalize('NFC')].length;
 }
 
-export function optionalText(maxLength: number): StringSchema {
+export function createOptionalTextSchema(maxLength: number): StringSchema {
   return string().test(
     'maxLength',
     () => i18n.t('validation.tooLong', { count: maxLength }),
@@ -17,13 +17,13 @@ export function optionalText(maxLength: number): StringSchema {
   );
 }
 
-export function requiredText(maxLength: number): StringSchema {
-  return optionalText(maxLength)
+export function createRequiredTextSchema(maxLength: number): StringSchema {
+  return createOptionalTextSchema(maxLength)
     .trim()
     .required(() => i18n.t('validation.required'));
 }
 
-export function requiredPhone(): StringSchema {
+export function createPhoneSchema(): StringSchema {
   return string().test(
     'phone',
     () => i18n.t('validation.phone'),
@@ -36,7 +36,7 @@ export function parseInteger(text: string): number {
   return /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(text.trim()) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
-export function requiredInteger(min: number, max: number): StringSchema {
+export function createIntegerSchema(min: number, max: number): StringSchema {
   return string().test(
     'integer',
     () => i18n.t('validation.integer', { min, max }),

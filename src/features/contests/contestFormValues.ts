@@ -4,8 +4,8 @@ import { date, object, ref } from 'yup';
 import { limits } from '@/api/generated/limits';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
-import { requiredText } from '@/components/form/validators';
-import { requiredPhoto } from '@/features/photos/requiredPhoto';
+import { createRequiredTextSchema } from '@/components/form/validators';
+import { createPhotoSchema } from '@/features/photos/createPhotoSchema';
 import { i18n } from '@/i18n/i18n';
 
 const DEFAULT_DURATION_DAYS = 14;
@@ -21,14 +21,14 @@ interface ContestFormValues {
 }
 
 export const contestSchema = object({
-  coverUri: requiredPhoto(),
-  title: requiredText(limits.ContestInput.title),
-  prizes: requiredText(limits.ContestInput.prizes).test(
+  coverUri: createPhotoSchema(),
+  title: createRequiredTextSchema(limits.ContestInput.title),
+  prizes: createRequiredTextSchema(limits.ContestInput.prizes).test(
     'prizeCount',
     () => i18n.t('contests:form.tooManyPrizes', { max: MAX_PRIZE_COUNT }),
     (prizes = '') => prizes.split('\n').filter(line => line.trim()).length <= MAX_PRIZE_COUNT
   ),
-  rulesMd: requiredText(limits.ContestInput.rulesMd),
+  rulesMd: createRequiredTextSchema(limits.ContestInput.rulesMd),
   endsAt: date().min(ref('startsAt'), () => i18n.t('errors.invalid_deadline')),
 });
 

@@ -2,7 +2,7 @@ import { object, string, type StringSchema } from 'yup';
 import { limits } from '@/api/generated/limits';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
-import { parseInteger, requiredText } from '@/components/form/validators';
+import { parseInteger, createRequiredTextSchema } from '@/components/form/validators';
 import { i18n } from '@/i18n/i18n';
 
 /** The server adds a missing `https://`. */
@@ -18,7 +18,7 @@ interface PostFormValues {
   imageUri: string;
 }
 
-function optionalCount(maximum: number): StringSchema {
+function createCountSchema(maximum: number): StringSchema {
   return string().test(
     'count',
     () => i18n.t('feed:form.invalidCount'),
@@ -27,14 +27,14 @@ function optionalCount(maximum: number): StringSchema {
 }
 
 export const postSchema = object({
-  permalink: requiredText(limits.PostInput.permalink).matches(LINK_PATTERN, {
+  permalink: createRequiredTextSchema(limits.PostInput.permalink).matches(LINK_PATTERN, {
     message: () => i18n.t('feed:errors.invalid_post_link'),
     excludeEmptyString: true,
   }),
-  excerpt: requiredText(limits.PostInput.excerpt),
-  likes: optionalCount(limits.PostInput.likes),
-  comments: optionalCount(limits.PostInput.comments),
-  shares: optionalCount(limits.PostInput.shares),
+  excerpt: createRequiredTextSchema(limits.PostInput.excerpt),
+  likes: createCountSchema(limits.PostInput.likes),
+  comments: createCountSchema(limits.PostInput.comments),
+  shares: createCountSchema(limits.PostInput.shares),
 });
 
 export function getInitialPostValues(post: Schemas['StaffPost'] | undefined): PostFormValues {

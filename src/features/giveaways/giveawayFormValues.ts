@@ -4,8 +4,8 @@ import { type AnyObjectSchema, date, object } from 'yup';
 import { limits } from '@/api/generated/limits';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
-import { requiredText } from '@/components/form/validators';
-import { requiredPhoto } from '@/features/photos/requiredPhoto';
+import { createRequiredTextSchema } from '@/components/form/validators';
+import { createPhotoSchema } from '@/features/photos/createPhotoSchema';
 import { i18n } from '@/i18n/i18n';
 
 const DEFAULT_DURATION_DAYS = 7;
@@ -19,13 +19,13 @@ interface GiveawayFormValues {
 }
 
 const descriptionSchema = object({
-  imageUri: requiredPhoto(),
-  title: requiredText(limits.GiveawayInput.title),
-  rulesMd: requiredText(limits.GiveawayInput.rulesMd),
+  imageUri: createPhotoSchema(),
+  title: createRequiredTextSchema(limits.GiveawayInput.title),
+  rulesMd: createRequiredTextSchema(limits.GiveawayInput.rulesMd),
 });
 
 const fullSchema = descriptionSchema.shape({
-  prize: requiredText(limits.GiveawayInput.prize),
+  prize: createRequiredTextSchema(limits.GiveawayInput.prize),
   endsAt: date().test(
     'future',
     () => i18n.t('giveaways:errors.draw_time_in_past'),

@@ -4,7 +4,7 @@ import { array, date, number, object } from 'yup';
 import { limits } from '@/api/generated/limits';
 import { getServerTime } from '@/api/serverClock';
 import type { Schemas } from '@/api/types';
-import { requiredText } from '@/components/form/validators';
+import { createRequiredTextSchema } from '@/components/form/validators';
 import { i18n } from '@/i18n/i18n';
 import { OPTION_LETTERS } from './optionLetters';
 
@@ -26,8 +26,8 @@ export const emptyQuestion: Schemas['QuizQuestionInput'] = {
 };
 
 export const quizSchema = object({
-  title: requiredText(limits.QuizInput.title),
-  rulesMd: requiredText(limits.QuizInput.rulesMd),
+  title: createRequiredTextSchema(limits.QuizInput.title),
+  rulesMd: createRequiredTextSchema(limits.QuizInput.rulesMd),
   startsAt: date().test(
     'isFuture',
     () => i18n.t('quiz:errors.invalid_quiz_start'),
@@ -35,8 +35,8 @@ export const quizSchema = object({
   ),
   questions: array(
     object({
-      text: requiredText(limits.QuizQuestionInput.text),
-      options: array(requiredText(limits.QuizOptionInput.text)),
+      text: createRequiredTextSchema(limits.QuizQuestionInput.text),
+      options: array(createRequiredTextSchema(limits.QuizOptionInput.text)),
       correctOptionIndex: number().min(0, () => i18n.t('quiz:form.correctOptionRequired')),
     })
   ),

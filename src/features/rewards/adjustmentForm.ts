@@ -1,6 +1,10 @@
 import { object } from 'yup';
 import { limits } from '@/api/generated/limits';
-import { parseInteger, requiredInteger, requiredText } from '@/components/form/validators';
+import {
+  parseInteger,
+  createIntegerSchema,
+  createRequiredTextSchema,
+} from '@/components/form/validators';
 
 export const DIRECTIONS = ['add', 'deduct'] as const;
 
@@ -25,7 +29,7 @@ export function getDelta({ direction, amount }: AdjustmentValues): number {
 }
 
 export const adjustmentSchema = object({
-  handle: requiredText(MAX_HANDLE_INPUT_LENGTH),
-  amount: requiredInteger(1, limits.WalletAdjustmentInput.delta),
-  reason: requiredText(limits.WalletAdjustmentInput.reason),
+  handle: createRequiredTextSchema(MAX_HANDLE_INPUT_LENGTH),
+  amount: createIntegerSchema(1, limits.WalletAdjustmentInput.delta),
+  reason: createRequiredTextSchema(limits.WalletAdjustmentInput.reason),
 });

@@ -1,7 +1,7 @@
 import { array, object } from 'yup';
 import { limits } from '@/api/generated/limits';
 import type { Schemas } from '@/api/types';
-import { requiredText } from '@/components/form/validators';
+import { createRequiredTextSchema } from '@/components/form/validators';
 import { i18n } from '@/i18n/i18n';
 
 export const MAX_SETUP_COUNT = 5;
@@ -27,7 +27,7 @@ export type GearChange = {
 };
 
 export const setupSchema = object({
-  title: requiredText(limits.SetupInput.title),
+  title: createRequiredTextSchema(limits.SetupInput.title),
   photos: array().min(1, () => i18n.t('photos:required')),
 });
 

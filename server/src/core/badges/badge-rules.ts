@@ -15,7 +15,7 @@ interface BadgeRule {
   selectProgress: (userId: string, now: Date) => SQL;
 }
 
-const fromOwnGear = (userId: string): SQL =>
+const createOwnGearSource = (userId: string): SQL =>
   sql`from ${gearItems} join ${setups} on ${setups.id} = ${gearItems.setupId} where ${setups.userId} = ${userId} and ${setups.hiddenAt} is null`;
 
 export const badgeRules: Record<BadgeKey, BadgeRule> = {
@@ -24,12 +24,12 @@ export const badgeRules: Record<BadgeKey, BadgeRule> = {
   complete_setup: {
     target: COMPLETE_SETUP_CATEGORIES.length,
     selectProgress: userId =>
-      sql`select count(distinct ${gearItems.category}) ${fromOwnGear(userId)} and ${gearItems.category} in ${COMPLETE_SETUP_CATEGORIES} group by ${setups.id} order by 1 desc limit 1`,
+      sql`select count(distinct ${gearItems.category}) ${createOwnGearSource(userId)} and ${gearItems.category} in ${COMPLETE_SETUP_CATEGORIES} group by ${setups.id} order by 1 desc limit 1`,
   },
   multi_brand: {
     target: 5,
     selectProgress: userId =>
-      sql`select count(distinct lower(${gearItems.brand})) ${fromOwnGear(userId)}`,
+      sql`select count(distinct lower(${gearItems.brand})) ${createOwnGearSource(userId)}`,
   },
   dedicated: {
     target: 30,
@@ -56,5 +56,8 @@ export const badgeRules: Record<BadgeKey, BadgeRule> = {
     selectProgress: userId =>
       sql`select count(*) from ${contestResults} join ${entries} on ${entries.id} = ${contestResults.entryId} where ${entries.userId} = ${userId} and ${contestResults.rank} <= ${LAST_PODIUM_RANK}`,
   },
-  collector: { target: 20, selectProgress: userId => sql`select count(*) ${fromOwnGear(userId)}` },
+  collector: {
+    target: 20,
+    selectProgress: userId => sql`select count(*) ${createOwnGearSource(userId)}`,
+  },
 };

@@ -3,8 +3,8 @@ import { accountAccess } from '../../platform/http/access.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { getAccount, getAccountCounts } from './queries.ts';
 import { registerMember } from './register-member.ts';
@@ -19,7 +19,7 @@ accountRoutes.openapi(
     method: 'get',
     path: '/me',
     summary: 'Get the signed-in account',
-    responses: jsonResponses(Account),
+    responses: describeJsonResponses(Account),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -33,7 +33,7 @@ accountRoutes.openapi(
     method: 'get',
     path: '/me/counts',
     summary: 'Count the entries, setups, deliveries, addresses and badges of the account',
-    responses: jsonResponses(AccountCounts),
+    responses: describeJsonResponses(AccountCounts),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -47,8 +47,8 @@ accountRoutes.openapi(
     method: 'post',
     path: '/me/registration',
     summary: 'Choose a handle and accept the terms',
-    request: { body: jsonBody(Registration) },
-    responses: jsonResponses(Account),
+    request: { body: describeJsonBody(Registration) },
+    responses: describeJsonResponses(Account),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -63,7 +63,7 @@ accountRoutes.openapi(
     method: 'put',
     path: '/me/locale',
     summary: 'Set the language of emails',
-    request: { body: jsonBody(LocaleUpdate) },
+    request: { body: describeJsonBody(LocaleUpdate) },
     responses: emptyResponses,
   }),
   async context => {

@@ -4,8 +4,8 @@ import { createPageSchema } from '../../platform/http/pagination.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { listBadges } from './badge-queries.ts';
 import { getPendingCelebrations, recordCelebration } from './celebrations.ts';
@@ -27,7 +27,7 @@ achievementRoutes.openapi(
     method: 'get',
     path: '/missions',
     summary: 'List the missions with the viewer’s progress in the current period',
-    responses: jsonResponses(createPageSchema(Mission)),
+    responses: describeJsonResponses(createPageSchema(Mission)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -43,7 +43,7 @@ achievementRoutes.openapi(
     path: '/badges',
     summary: 'List the badges with a member’s progress',
     request: { query: BadgeQuery },
-    responses: jsonResponses(createPageSchema(Badge)),
+    responses: describeJsonResponses(createPageSchema(Badge)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -59,7 +59,7 @@ achievementRoutes.openapi(
     path: '/me/celebrations',
     summary: 'Get the badges and points earned since a time and not yet celebrated',
     request: { query: CelebrationQuery },
-    responses: jsonResponses(PendingCelebrations),
+    responses: describeJsonResponses(PendingCelebrations),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -74,7 +74,7 @@ achievementRoutes.openapi(
     method: 'post',
     path: '/me/celebrations',
     summary: 'Record that a badge, or the rank title at some points, was celebrated',
-    request: { body: jsonBody(Celebration) },
+    request: { body: describeJsonBody(Celebration) },
     responses: emptyResponses,
   }),
   async context => {

@@ -3,8 +3,8 @@ import { accountAccess, guestAccess, memberAccess } from '../../platform/http/ac
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { deleteAddress, listAddresses, saveAddress } from './address-book.ts';
@@ -19,7 +19,7 @@ addressRoutes.openapi(
     method: 'get',
     path: '/provinces',
     summary: 'List the 34 provinces of Vietnam',
-    responses: jsonResponses(NameList),
+    responses: describeJsonResponses(NameList),
   }),
   context => context.json({ items: provinceNames }, 200)
 );
@@ -31,7 +31,7 @@ addressRoutes.openapi(
     path: '/wards',
     summary: 'Search the wards of a province',
     request: { query: WardQuery },
-    responses: jsonResponses(NameList),
+    responses: describeJsonResponses(NameList),
   }),
   context => {
     const { province, search } = context.req.valid('query');
@@ -45,7 +45,7 @@ addressRoutes.openapi(
     method: 'get',
     path: '/me/addresses',
     summary: "List the member's addresses",
-    responses: jsonResponses(AddressBook),
+    responses: describeJsonResponses(AddressBook),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -59,7 +59,7 @@ addressRoutes.openapi(
     method: 'put',
     path: '/me/addresses/{id}',
     summary: 'Create or replace an address',
-    request: { params: IdParams, body: jsonBody(AddressInput) },
+    request: { params: IdParams, body: describeJsonBody(AddressInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -4,8 +4,8 @@ import { getClientAddress } from '../../platform/http/client-address.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CodeRequest, CodeVerification, RefreshTokenInput, Tokens } from './schemas.ts';
 import { deleteSession, refreshSession } from './sessions.ts';
@@ -18,7 +18,7 @@ authRoutes.openapi(
     method: 'post',
     path: '/auth/request-code',
     summary: 'Email a sign-in code',
-    request: { body: jsonBody(CodeRequest) },
+    request: { body: describeJsonBody(CodeRequest) },
     responses: emptyResponses,
   }),
   async context => {
@@ -34,8 +34,8 @@ authRoutes.openapi(
     method: 'post',
     path: '/auth/verify',
     summary: 'Exchange a sign-in code for tokens',
-    request: { body: jsonBody(CodeVerification) },
-    responses: jsonResponses(Tokens),
+    request: { body: describeJsonBody(CodeVerification) },
+    responses: describeJsonResponses(Tokens),
   }),
   async context =>
     context.json(await signIn(context.var.dependencies, context.req.valid('json')), 200)
@@ -46,8 +46,8 @@ authRoutes.openapi(
     method: 'post',
     path: '/auth/refresh',
     summary: 'Rotate the refresh token',
-    request: { body: jsonBody(RefreshTokenInput) },
-    responses: jsonResponses(Tokens),
+    request: { body: describeJsonBody(RefreshTokenInput) },
+    responses: describeJsonResponses(Tokens),
   }),
   async context => {
     const { refreshToken } = context.req.valid('json');
@@ -60,7 +60,7 @@ authRoutes.openapi(
     method: 'post',
     path: '/auth/sign-out',
     summary: 'End the session of a refresh token',
-    request: { body: jsonBody(RefreshTokenInput) },
+    request: { body: describeJsonBody(RefreshTokenInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { memberAccess } from '../../platform/http/access.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { checkIn } from './check-in.ts';
 import { CheckIn } from './schemas.ts';
 
@@ -12,7 +12,7 @@ checkInRoutes.openapi(
     method: 'post',
     path: '/check-ins',
     summary: 'Check in, once per calendar day in Vietnam',
-    responses: jsonResponses(CheckIn),
+    responses: describeJsonResponses(CheckIn),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

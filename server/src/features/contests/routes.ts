@@ -1,7 +1,11 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { accountAccess, guestAccess, memberAccess } from '../../platform/http/access.ts';
 import { createPageSchema, TimeCursorQuery } from '../../platform/http/pagination.ts';
-import { createRouter, jsonBody, jsonResponses } from '../../platform/http/router.ts';
+import {
+  createRouter,
+  describeJsonBody,
+  describeJsonResponses,
+} from '../../platform/http/router.ts';
 import { Id, IdParams } from '../../platform/http/schemas.ts';
 import { getContest, listContests } from './contest-queries.ts';
 import { listOwnEntries } from './own-entry-queries.ts';
@@ -25,7 +29,7 @@ contestRoutes.openapi(
     path: '/contests',
     summary: 'List the contests in one state',
     request: { query: ContestListQuery },
-    responses: jsonResponses(createPageSchema(ContestSummary)),
+    responses: describeJsonResponses(createPageSchema(ContestSummary)),
   }),
   async context =>
     context.json(await listContests(context.var.dependencies, context.req.valid('query')), 200)
@@ -38,7 +42,7 @@ contestRoutes.openapi(
     path: '/contests/{id}',
     summary: "Get a contest with its winners and the viewer's entry",
     request: { params: IdParams },
-    responses: jsonResponses(ContestDetail),
+    responses: describeJsonResponses(ContestDetail),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -56,7 +60,7 @@ contestRoutes.openapi(
     path: '/contests/{id}/entries',
     summary: 'List the approved entries of a contest',
     request: { params: IdParams, query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(PublicEntry)),
+    responses: describeJsonResponses(createPageSchema(PublicEntry)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -72,8 +76,8 @@ contestRoutes.openapi(
     method: 'post',
     path: '/contests/{id}/entries',
     summary: 'Enter a contest, or resubmit a rejected entry',
-    request: { params: IdParams, body: jsonBody(EntryInput) },
-    responses: jsonResponses(z.object({ id: Id, code: z.string() })),
+    request: { params: IdParams, body: describeJsonBody(EntryInput) },
+    responses: describeJsonResponses(z.object({ id: Id, code: z.string() })),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -92,7 +96,7 @@ contestRoutes.openapi(
     path: '/me/entries',
     summary: "List the member's own entries",
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(OwnEntry)),
+    responses: describeJsonResponses(createPageSchema(OwnEntry)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

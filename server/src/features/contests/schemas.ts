@@ -7,7 +7,7 @@ import { TimeCursorQuery } from '../../platform/http/pagination.ts';
 import {
   createTextSchema,
   Id,
-  orNull,
+  makeNullable,
   PhoneInput,
   Reason,
   Timestamp,
@@ -86,7 +86,9 @@ export type PendingEntry = z.infer<typeof PendingEntry>;
 const ContestWinner = z
   .object({
     rank: z.int(),
-    entry: orNull(PublicEntry).openapi({ description: 'Null when blocked, hidden or deleted' }),
+    entry: makeNullable(PublicEntry).openapi({
+      description: 'Null when blocked, hidden or deleted',
+    }),
   })
   .openapi('ContestWinner');
 
@@ -97,7 +99,7 @@ export const ContestDetail = z
     ...ContestSummary.shape,
     rulesMd: z.string(),
     winners: z.array(ContestWinner),
-    ownEntry: orNull(OwnEntry),
+    ownEntry: makeNullable(OwnEntry),
   })
   .openapi('ContestDetail');
 

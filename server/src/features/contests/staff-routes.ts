@@ -4,8 +4,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams, ReasonInput } from '../../platform/http/schemas.ts';
 import { cancelContest } from './cancel-contest.ts';
@@ -25,7 +25,7 @@ contestStaffRoutes.openapi(
     path: '/staff/entries',
     summary: 'List the entries that await review',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(PendingEntry)),
+    responses: describeJsonResponses(createPageSchema(PendingEntry)),
   }),
   async context =>
     context.json(
@@ -40,7 +40,7 @@ contestStaffRoutes.openapi(
     method: 'post',
     path: '/staff/entries/{id}/review',
     summary: 'Approve or reject an entry',
-    request: { params: IdParams, body: jsonBody(EntryReview) },
+    request: { params: IdParams, body: describeJsonBody(EntryReview) },
     responses: emptyResponses,
   }),
   async context => {
@@ -61,8 +61,8 @@ contestStaffRoutes.openapi(
     method: 'post',
     path: '/staff/contests',
     summary: 'Create a contest',
-    request: { body: jsonBody(ContestInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(ContestInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -79,7 +79,7 @@ contestStaffRoutes.openapi(
     method: 'put',
     path: '/staff/contests/{id}',
     summary: 'Edit a contest that has no results',
-    request: { params: IdParams, body: jsonBody(ContestInput) },
+    request: { params: IdParams, body: describeJsonBody(ContestInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -100,7 +100,7 @@ contestStaffRoutes.openapi(
     method: 'post',
     path: '/staff/contests/{id}/cancellation',
     summary: 'Cancel a contest and notify its entrants',
-    request: { params: IdParams, body: jsonBody(ReasonInput) },
+    request: { params: IdParams, body: describeJsonBody(ReasonInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -122,7 +122,7 @@ contestStaffRoutes.openapi(
     path: '/staff/contests/{id}/candidates',
     summary: 'List the entries that can win a contest',
     request: { params: IdParams, query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(PublicEntry)),
+    responses: describeJsonResponses(createPageSchema(PublicEntry)),
   }),
   async context => {
     const { id } = context.req.valid('param');
@@ -137,7 +137,7 @@ contestStaffRoutes.openapi(
     method: 'post',
     path: '/staff/contests/{id}/results',
     summary: 'Publish the results of a contest',
-    request: { params: IdParams, body: jsonBody(ResultsInput) },
+    request: { params: IdParams, body: describeJsonBody(ResultsInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { accountAccess } from '../../platform/http/access.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { exportMemberData } from './export-member-data.ts';
 import { DataExport } from './schemas.ts';
 
@@ -15,7 +15,7 @@ dataExportRoutes.openapi(
     method: 'get',
     path: '/me/export',
     summary: 'Export everything that is stored about the account',
-    responses: jsonResponses(DataExport),
+    responses: describeJsonResponses(DataExport),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -4,8 +4,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { cancelOwnRedemption } from './cancel-own-redemption.ts';
@@ -22,7 +22,7 @@ deliveryRoutes.openapi(
     path: '/me/deliveries',
     summary: "List the member's redemptions and prizes",
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(Delivery)),
+    responses: describeJsonResponses(createPageSchema(Delivery)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -38,7 +38,7 @@ deliveryRoutes.openapi(
     path: '/me/prizes/{sourceId}',
     summary: "Get the member's prize from a contest, giveaway or monthly prize",
     request: { params: SourceParams },
-    responses: jsonResponses(OwnPrize),
+    responses: describeJsonResponses(OwnPrize),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -53,7 +53,7 @@ deliveryRoutes.openapi(
     method: 'post',
     path: '/prizes/{id}/claim',
     summary: 'Claim a prize with a delivery address',
-    request: { params: IdParams, body: jsonBody(ClaimInput) },
+    request: { params: IdParams, body: describeJsonBody(ClaimInput) },
     responses: emptyResponses,
   }),
   async context => {

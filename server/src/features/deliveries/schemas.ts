@@ -4,7 +4,7 @@ import { Photo } from '../../core/media/photo.ts';
 import { MemberSummary } from '../../core/members/member-summary.ts';
 import { DELIVERY_SOURCES } from '../../platform/database/schema/deliveries.ts';
 import { prizeStatus } from '../../platform/database/schema/prizes.ts';
-import { createTextSchema, Id, orNull, Timestamp } from '../../platform/http/schemas.ts';
+import { createTextSchema, Id, makeNullable, Timestamp } from '../../platform/http/schemas.ts';
 
 export const Delivery = z
   .object({
@@ -12,10 +12,10 @@ export const Delivery = z
     source: z.enum(DELIVERY_SOURCES),
     sourceTitle: z.string().nullable().openapi({ description: 'The contest, giveaway or sponsor' }),
     name: z.string(),
-    image: orNull(Photo),
+    image: makeNullable(Photo),
     cost: z.int().nullable(),
     status: z.enum([...prizeStatus.enumValues, 'expired']),
-    address: orNull(DeliveryAddress),
+    address: makeNullable(DeliveryAddress),
     trackingCode: z.string().nullable(),
     cancelReason: z.string().nullable(),
     claimDeadline: Timestamp.nullable(),
@@ -25,7 +25,7 @@ export const Delivery = z
 
 export type Delivery = z.infer<typeof Delivery>;
 
-export const OwnPrize = z.object({ prize: orNull(Delivery) }).openapi('OwnPrize');
+export const OwnPrize = z.object({ prize: makeNullable(Delivery) }).openapi('OwnPrize');
 
 export const PendingDelivery = z
   .object({

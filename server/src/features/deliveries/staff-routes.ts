@@ -4,8 +4,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams, ReasonInput } from '../../platform/http/schemas.ts';
 import { listPendingDeliveries } from './queries.ts';
@@ -21,7 +21,7 @@ deliveryStaffRoutes.openapi(
     path: '/staff/deliveries',
     summary: 'List the redemptions and claimed prizes that await shipping',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(PendingDelivery)),
+    responses: describeJsonResponses(createPageSchema(PendingDelivery)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -35,7 +35,7 @@ deliveryStaffRoutes.openapi(
     method: 'post',
     path: '/staff/deliveries/{id}/shipment',
     summary: 'Mark a delivery as shipped',
-    request: { params: IdParams, body: jsonBody(ShipmentInput) },
+    request: { params: IdParams, body: describeJsonBody(ShipmentInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -52,7 +52,7 @@ deliveryStaffRoutes.openapi(
     method: 'post',
     path: '/staff/deliveries/{id}/cancellation',
     summary: 'Cancel a redemption or refuse a claimed prize',
-    request: { params: IdParams, body: jsonBody(ReasonInput) },
+    request: { params: IdParams, body: describeJsonBody(ReasonInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -4,7 +4,7 @@ import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
 import {
   createTextSchema,
   Id,
-  orNull,
+  makeNullable,
   Timestamp,
   TimestampInput,
 } from '../../platform/http/schemas.ts';
@@ -38,7 +38,7 @@ export const GroupPost = z
     id: Id,
     ...postContentShape,
     imageUrl: z.string().nullable(),
-    image: orNull(Photo).openapi({ description: 'The sizes and placeholder of imageUrl' }),
+    image: makeNullable(Photo).openapi({ description: 'The sizes and placeholder of imageUrl' }),
     postedAt: Timestamp,
   })
   .openapi('GroupPost');

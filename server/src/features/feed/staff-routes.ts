@@ -5,8 +5,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams } from '../../platform/http/schemas.ts';
 import { importPostFile, previewPostFile } from './file-import/import-post-file.ts';
@@ -25,7 +25,7 @@ feedStaffRoutes.openapi(
     path: '/staff/posts',
     summary: 'List every feed post, hidden ones included',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(StaffPost)),
+    responses: describeJsonResponses(createPageSchema(StaffPost)),
   }),
   async context =>
     context.json(
@@ -41,7 +41,7 @@ feedStaffRoutes.openapi(
     path: '/staff/posts/{id}',
     summary: 'Get a feed post',
     request: { params: IdParams },
-    responses: jsonResponses(StaffPost),
+    responses: describeJsonResponses(StaffPost),
   }),
   async context =>
     context.json(await getStaffPost(context.var.dependencies, context.req.valid('param').id), 200)
@@ -53,8 +53,8 @@ feedStaffRoutes.openapi(
     method: 'post',
     path: '/staff/posts',
     summary: 'Add a post to the feed by its link',
-    request: { body: jsonBody(PostInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(PostInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -68,7 +68,7 @@ feedStaffRoutes.openapi(
     method: 'put',
     path: '/staff/posts/{id}',
     summary: 'Edit a feed post',
-    request: { params: IdParams, body: jsonBody(PostInput) },
+    request: { params: IdParams, body: describeJsonBody(PostInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -86,7 +86,7 @@ feedStaffRoutes.openapi(
     path: '/staff/post-imports/preview',
     summary: 'Read an XLSX or CSV file of at most 1 MB and 500 posts, without storing it',
     request: { body: fileBody },
-    responses: jsonResponses(ImportPreview),
+    responses: describeJsonResponses(ImportPreview),
   }),
   async context => {
     const file = await readUploadedFile(context.req.raw, MAX_IMPORT_BYTES);
@@ -101,7 +101,7 @@ feedStaffRoutes.openapi(
     path: '/staff/post-imports',
     summary: 'Add or update the posts in the valid rows of a previewed file',
     request: { body: fileBody },
-    responses: jsonResponses(ImportResult),
+    responses: describeJsonResponses(ImportResult),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -1,7 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { guestAccess, memberAccess } from '../../platform/http/access.ts';
 import { createPageSchema } from '../../platform/http/pagination.ts';
-import { createRouter, jsonBody, jsonResponses } from '../../platform/http/router.ts';
+import {
+  createRouter,
+  describeJsonBody,
+  describeJsonResponses,
+} from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { getGift, listGifts } from './queries.ts';
 import { redeemGift } from './redeem-gift.ts';
@@ -16,7 +20,7 @@ giftRoutes.openapi(
     path: '/gifts',
     summary: 'List the active gifts',
     request: { query: GiftListQuery },
-    responses: jsonResponses(createPageSchema(Gift)),
+    responses: describeJsonResponses(createPageSchema(Gift)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -31,7 +35,7 @@ giftRoutes.openapi(
     path: '/gifts/{id}',
     summary: 'Get an active gift',
     request: { params: IdParams },
-    responses: jsonResponses(Gift),
+    responses: describeJsonResponses(Gift),
   }),
   async context => {
     const { id } = context.req.valid('param');
@@ -45,8 +49,8 @@ giftRoutes.openapi(
     method: 'post',
     path: '/redemptions',
     summary: 'Redeem a gift',
-    request: { body: jsonBody(RedemptionInput) },
-    responses: jsonResponses(Redemption),
+    request: { body: describeJsonBody(RedemptionInput) },
+    responses: describeJsonResponses(Redemption),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -3,7 +3,7 @@ import { DeliveryAddress } from '../../core/addresses/address-copy.ts';
 import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
 import { redemptionStatus } from '../../platform/database/schema/gifts.ts';
 import { createCursorSchema } from '../../platform/http/pagination.ts';
-import { createTextSchema, Id, orNull } from '../../platform/http/schemas.ts';
+import { createTextSchema, Id, makeNullable } from '../../platform/http/schemas.ts';
 
 const Cost = z.int().min(1).max(1_000_000);
 
@@ -66,7 +66,7 @@ export const Redemption = z
     id: Id,
     cost: z.int(),
     status: z.enum(redemptionStatus.enumValues),
-    address: orNull(DeliveryAddress),
+    address: makeNullable(DeliveryAddress),
   })
   .openapi('Redemption');
 

@@ -4,8 +4,8 @@ import { createPageSchema } from '../../platform/http/pagination.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams } from '../../platform/http/schemas.ts';
 import { getGift, listGifts } from './queries.ts';
@@ -21,7 +21,7 @@ giftStaffRoutes.openapi(
     path: '/staff/gifts',
     summary: 'List all gifts, inactive ones included',
     request: { query: GiftListQuery },
-    responses: jsonResponses(createPageSchema(Gift)),
+    responses: describeJsonResponses(createPageSchema(Gift)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -36,7 +36,7 @@ giftStaffRoutes.openapi(
     path: '/staff/gifts/{id}',
     summary: 'Get a gift, active or not',
     request: { params: IdParams },
-    responses: jsonResponses(Gift),
+    responses: describeJsonResponses(Gift),
   }),
   async context => {
     const { id } = context.req.valid('param');
@@ -50,8 +50,8 @@ giftStaffRoutes.openapi(
     method: 'post',
     path: '/staff/gifts',
     summary: 'Create a gift',
-    request: { body: jsonBody(GiftInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(GiftInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -65,7 +65,7 @@ giftStaffRoutes.openapi(
     method: 'put',
     path: '/staff/gifts/{id}',
     summary: 'Edit a gift',
-    request: { params: IdParams, body: jsonBody(GiftUpdate) },
+    request: { params: IdParams, body: describeJsonBody(GiftUpdate) },
     responses: emptyResponses,
   }),
   async context => {

@@ -1,7 +1,11 @@
 import { createRoute } from '@hono/zod-openapi';
 import { guestAccess, memberAccess } from '../../platform/http/access.ts';
 import { createPageSchema } from '../../platform/http/pagination.ts';
-import { createRouter, jsonBody, jsonResponses } from '../../platform/http/router.ts';
+import {
+  createRouter,
+  describeJsonBody,
+  describeJsonResponses,
+} from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { getGiveaway, listGiveaways } from './giveaway-queries.ts';
 import { issueTicket } from './issue-ticket.ts';
@@ -25,7 +29,7 @@ giveawayRoutes.openapi(
     path: '/giveaways',
     summary: 'List the open or the finished giveaways',
     request: { query: GiveawayListQuery },
-    responses: jsonResponses(createPageSchema(GiveawaySummary)),
+    responses: describeJsonResponses(createPageSchema(GiveawaySummary)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -41,7 +45,7 @@ giveawayRoutes.openapi(
     path: '/giveaways/{id}',
     summary: "Get a giveaway with its draw and the viewer's tickets and bonus tasks",
     request: { params: IdParams },
-    responses: jsonResponses(GiveawayDetail),
+    responses: describeJsonResponses(GiveawayDetail),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -57,7 +61,7 @@ giveawayRoutes.openapi(
     path: '/giveaways/{id}/tickets',
     summary: 'List the tickets of a giveaway by index',
     request: { params: IdParams, query: TicketListQuery },
-    responses: jsonResponses(createPageSchema(Ticket)),
+    responses: describeJsonResponses(createPageSchema(Ticket)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -73,8 +77,8 @@ giveawayRoutes.openapi(
     method: 'post',
     path: '/giveaways/{id}/tickets',
     summary: 'Join a giveaway or claim a bonus ticket. A repeat returns the same ticket',
-    request: { params: IdParams, body: jsonBody(TicketInput) },
-    responses: jsonResponses(IssuedTicket),
+    request: { params: IdParams, body: describeJsonBody(TicketInput) },
+    responses: describeJsonResponses(IssuedTicket),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

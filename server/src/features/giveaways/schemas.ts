@@ -6,7 +6,7 @@ import { createCursorSchema, TimeCursorQuery } from '../../platform/http/paginat
 import {
   createTextSchema,
   Id,
-  orNull,
+  makeNullable,
   Timestamp,
   TimestampInput,
 } from '../../platform/http/schemas.ts';
@@ -52,7 +52,7 @@ export type GiveawaySummary = z.infer<typeof GiveawaySummary>;
 export const Ticket = z
   .object({
     index: z.int(),
-    member: orNull(MemberSummary).openapi({
+    member: makeNullable(MemberSummary).openapi({
       description: 'Null when blocked, suspended or deleted',
     }),
   })
@@ -73,7 +73,7 @@ export const GiveawayDetail = z
     cancelReason: z.string().nullable(),
     seedHash: z.string(),
     seed: z.string().nullable().openapi({ description: 'Null until the draw' }),
-    winner: orNull(Ticket),
+    winner: makeNullable(Ticket),
     bonusTasks: z.array(BonusTask),
   })
   .openapi('GiveawayDetail');

@@ -3,8 +3,8 @@ import { staffAccess } from '../../platform/http/access.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams, ReasonInput } from '../../platform/http/schemas.ts';
 import { cancelGiveaway } from './cancel-giveaway.ts';
@@ -19,8 +19,8 @@ giveawayStaffRoutes.openapi(
     method: 'post',
     path: '/staff/giveaways',
     summary: 'Open a giveaway and publish the hash of its seed',
-    request: { body: jsonBody(GiveawayInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(GiveawayInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -35,7 +35,7 @@ giveawayStaffRoutes.openapi(
     method: 'put',
     path: '/staff/giveaways/{id}',
     summary: 'Edit a giveaway before its draw. A ticket fixes the deadline and the prize',
-    request: { params: IdParams, body: jsonBody(GiveawayInput) },
+    request: { params: IdParams, body: describeJsonBody(GiveawayInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -52,7 +52,7 @@ giveawayStaffRoutes.openapi(
     method: 'post',
     path: '/staff/giveaways/{id}/cancellation',
     summary: 'Cancel a giveaway before its draw and notify the ticket owners',
-    request: { params: IdParams, body: jsonBody(ReasonInput) },
+    request: { params: IdParams, body: describeJsonBody(ReasonInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -1,6 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { sql } from 'drizzle-orm';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 
 export const healthRoutes = createRouter();
 
@@ -9,7 +9,7 @@ healthRoutes.openapi(
     method: 'get',
     path: '/health',
     summary: 'Check that the server reaches its database',
-    responses: jsonResponses(z.object({ status: z.literal('ok') })),
+    responses: describeJsonResponses(z.object({ status: z.literal('ok') })),
   }),
   async context => {
     await context.var.dependencies.database.execute(sql`select 1`);

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { guestAccess } from '../../platform/http/access.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { getLeaderboardPage } from './queries.ts';
 import { LeaderboardPage, LeaderboardQuery } from './schemas.ts';
 
@@ -13,7 +13,7 @@ leaderboardRoutes.openapi(
     path: '/leaderboard',
     summary: 'List a board from the highest score, with the viewer’s own row',
     request: { query: LeaderboardQuery },
-    responses: jsonResponses(LeaderboardPage),
+    responses: describeJsonResponses(LeaderboardPage),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -2,7 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { MemberSummary } from '../../core/members/member-summary.ts';
 import { BOARDS } from '../../platform/database/schema/points.ts';
 import { createCursorSchema, createPageSchema } from '../../platform/http/pagination.ts';
-import { orNull } from '../../platform/http/schemas.ts';
+import { makeNullable } from '../../platform/http/schemas.ts';
 
 export const LeaderboardQuery = z.object({
   board: z.enum(BOARDS).default('points'),
@@ -16,7 +16,7 @@ export const LeaderboardRow = z
     id: z.int().openapi({ description: 'Identifies the row across pages. Not a user id' }),
     rank: z.int(),
     score: z.int(),
-    member: orNull(z.object({ ...MemberSummary.shape, points: z.int() })).openapi({
+    member: makeNullable(z.object({ ...MemberSummary.shape, points: z.int() })).openapi({
       description: 'Null when the viewer and the member are blocked from each other',
     }),
   })
@@ -25,7 +25,7 @@ export const LeaderboardRow = z
 export type LeaderboardRow = z.infer<typeof LeaderboardRow>;
 
 export const LeaderboardPage = createPageSchema(LeaderboardRow)
-  .extend({ ownRow: orNull(LeaderboardRow) })
+  .extend({ ownRow: makeNullable(LeaderboardRow) })
   .openapi('LeaderboardPage');
 
 export type LeaderboardPage = z.infer<typeof LeaderboardPage>;

@@ -8,7 +8,7 @@ import { guestAccess, memberAccess } from '../../platform/http/access.ts';
 import { getClientAddress } from '../../platform/http/client-address.ts';
 import { fileBody, readUploadedFile } from '../../platform/http/file-upload.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit.ts';
-import { createRouter, errorResponses, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, errorResponses, describeJsonResponses } from '../../platform/http/router.ts';
 
 const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxRequestCount: 200, windowSeconds: 3600 };
@@ -30,7 +30,7 @@ mediaRoutes.openapi(
     path: '/media',
     summary: 'Upload a JPEG, PNG or WebP photo of at most 20 MB and 64 megapixels',
     request: { body: fileBody },
-    responses: jsonResponses(Photo),
+    responses: describeJsonResponses(Photo),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi';
 import { guestAccess } from '../../platform/http/access.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { getMonthProgress } from './queries.ts';
 import { MonthProgress } from './schemas.ts';
 
@@ -12,7 +12,7 @@ monthlyPrizeRoutes.openapi(
     method: 'get',
     path: '/monthly-prize',
     summary: "Get this month's prize and the viewer's gain",
-    responses: jsonResponses(MonthProgress),
+    responses: describeJsonResponses(MonthProgress),
   }),
   async context =>
     context.json(await getMonthProgress(context.var.dependencies, context.var.viewer?.id), 200)

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { MemberSummary } from '../../core/members/member-summary.ts';
 import { createCursorSchema } from '../../platform/http/pagination.ts';
-import { createTextSchema, orNull, Timestamp } from '../../platform/http/schemas.ts';
+import { createTextSchema, makeNullable, Timestamp } from '../../platform/http/schemas.ts';
 
 export const MonthParams = z.object({
   month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM'),
@@ -31,7 +31,7 @@ export const MonthSummary = z
     month: z.string().openapi({ description: 'YYYY-MM in Vietnam' }),
     hasEnded: z.boolean(),
     threshold: z.int(),
-    prize: orNull(MonthlyPrize),
+    prize: makeNullable(MonthlyPrize),
   })
   .openapi('MonthSummary');
 

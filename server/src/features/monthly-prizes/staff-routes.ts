@@ -4,8 +4,8 @@ import { createPageSchema } from '../../platform/http/pagination.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { getMonthSummary, listEligibleMembers } from './queries.ts';
 import { saveMonthlyPrize } from './save-monthly-prize.ts';
@@ -26,7 +26,7 @@ monthlyPrizeStaffRoutes.openapi(
     path: '/staff/monthly-prizes/{month}',
     summary: "Get a month's prize",
     request: { params: MonthParams },
-    responses: jsonResponses(MonthSummary),
+    responses: describeJsonResponses(MonthSummary),
   }),
   async context => {
     const { month } = context.req.valid('param');
@@ -40,7 +40,7 @@ monthlyPrizeStaffRoutes.openapi(
     method: 'put',
     path: '/staff/monthly-prizes/{month}',
     summary: 'Set the prize of a month that has not ended',
-    request: { params: MonthParams, body: jsonBody(MonthlyPrizeInput) },
+    request: { params: MonthParams, body: describeJsonBody(MonthlyPrizeInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -58,7 +58,7 @@ monthlyPrizeStaffRoutes.openapi(
     path: '/staff/monthly-prizes/{month}/eligible-members',
     summary: 'List the members who reached the threshold, in winning order',
     request: { params: MonthParams, query: EligibleMemberQuery },
-    responses: jsonResponses(createPageSchema(EligibleMember)),
+    responses: describeJsonResponses(createPageSchema(EligibleMember)),
   }),
   async context => {
     const { month } = context.req.valid('param');

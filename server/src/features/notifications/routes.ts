@@ -4,8 +4,8 @@ import { createPageSchema, SequenceCursorQuery } from '../../platform/http/pagin
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { getUnreadSummary, listNotifications, markNotificationsRead } from './inbox.ts';
 import {
@@ -26,7 +26,7 @@ notificationRoutes.openapi(
     path: '/notifications',
     summary: 'List the inbox, newest first',
     request: { query: SequenceCursorQuery },
-    responses: jsonResponses(createPageSchema(Notification)),
+    responses: describeJsonResponses(createPageSchema(Notification)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -43,7 +43,7 @@ notificationRoutes.openapi(
     method: 'get',
     path: '/notifications/unread',
     summary: 'Get the unread count and the latest alert',
-    responses: jsonResponses(UnreadSummary),
+    responses: describeJsonResponses(UnreadSummary),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -57,7 +57,7 @@ notificationRoutes.openapi(
     method: 'put',
     path: '/notifications/read-marker',
     summary: 'Mark the notifications up to an id as read',
-    request: { body: jsonBody(ReadMarker) },
+    request: { body: describeJsonBody(ReadMarker) },
     responses: emptyResponses,
   }),
   async context => {
@@ -73,7 +73,7 @@ notificationRoutes.openapi(
     method: 'get',
     path: '/me/notification-settings',
     summary: 'Get the muted alert categories',
-    responses: jsonResponses(NotificationSettings),
+    responses: describeJsonResponses(NotificationSettings),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -87,7 +87,7 @@ notificationRoutes.openapi(
     method: 'put',
     path: '/me/notification-settings',
     summary: 'Set the muted alert categories',
-    request: { body: jsonBody(NotificationSettings) },
+    request: { body: describeJsonBody(NotificationSettings) },
     responses: emptyResponses,
   }),
   async context => {
@@ -103,7 +103,7 @@ notificationRoutes.openapi(
     method: 'put',
     path: '/me/device-token',
     summary: "Register this session's push token",
-    request: { body: jsonBody(DeviceToken) },
+    request: { body: describeJsonBody(DeviceToken) },
     responses: emptyResponses,
   }),
   async context => {

@@ -4,7 +4,7 @@ import {
   deviceTokens,
   NOTIFICATION_TYPES,
 } from '../../platform/database/schema/notifications.ts';
-import { createTextSchema, Id, orNull, Timestamp } from '../../platform/http/schemas.ts';
+import { createTextSchema, Id, makeNullable, Timestamp } from '../../platform/http/schemas.ts';
 
 const AlertCategory = z.enum(ALERT_CATEGORIES).openapi('AlertCategory');
 
@@ -25,7 +25,7 @@ export type Notification = z.infer<typeof Notification>;
 export const UnreadSummary = z
   .object({
     unreadCount: z.int(),
-    latestAlert: orNull(Notification).openapi({
+    latestAlert: makeNullable(Notification).openapi({
       description: 'The newest unread notification that is not muted',
     }),
   })

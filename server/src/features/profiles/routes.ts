@@ -3,8 +3,8 @@ import { guestAccess, memberAccess } from '../../platform/http/access.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { getProfile } from './queries.ts';
@@ -20,7 +20,7 @@ profileRoutes.openapi(
     path: '/members/{id}',
     summary: "Get a member's public profile",
     request: { params: IdParams },
-    responses: jsonResponses(Profile),
+    responses: describeJsonResponses(Profile),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -34,7 +34,7 @@ profileRoutes.openapi(
     method: 'put',
     path: '/me/avatar',
     summary: 'Set the avatar to an uploaded photo',
-    request: { body: jsonBody(AvatarInput) },
+    request: { body: describeJsonBody(AvatarInput) },
     responses: emptyResponses,
   }),
   async context => {

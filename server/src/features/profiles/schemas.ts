@@ -1,12 +1,14 @@
 import { z } from '@hono/zod-openapi';
 import { Photo, PhotoUrlInput } from '../../core/media/photo.ts';
 import { MemberSummary } from '../../core/members/member-summary.ts';
-import { orNull, Timestamp } from '../../platform/http/schemas.ts';
+import { makeNullable, Timestamp } from '../../platform/http/schemas.ts';
 
 export const Profile = z
   .object({
     ...MemberSummary.shape,
-    cover: orNull(Photo).openapi({ description: 'The first photo of the most hearted setup' }),
+    cover: makeNullable(Photo).openapi({
+      description: 'The first photo of the most hearted setup',
+    }),
     isStaff: z.boolean(),
     points: z.int(),
     receivedHeartCount: z.int(),

@@ -9,7 +9,7 @@ import {
   type AppEnv,
   createRouter,
   emptyResponses,
-  jsonResponses,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams } from '../../platform/http/schemas.ts';
 import { joinQuiz } from './join-quiz.ts';
@@ -46,7 +46,7 @@ quizRoutes.openapi(
     path: '/quizzes',
     summary: 'List the finished and cancelled quizzes',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(QuizSummary)),
+    responses: describeJsonResponses(createPageSchema(QuizSummary)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -61,7 +61,7 @@ quizRoutes.openapi(
     method: 'get',
     path: '/quiz/next',
     summary: 'Get the quiz that is live or starts first',
-    responses: jsonResponses(NextQuiz),
+    responses: describeJsonResponses(NextQuiz),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -76,7 +76,7 @@ quizRoutes.openapi(
     path: '/quizzes/{id}',
     summary: "Get a quiz with its top scores and the viewer's result",
     request: { params: IdParams },
-    responses: jsonResponses(QuizDetail),
+    responses: describeJsonResponses(QuizDetail),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

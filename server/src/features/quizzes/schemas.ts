@@ -3,7 +3,7 @@ import { MemberSummary } from '../../core/members/member-summary.ts';
 import {
   createTextSchema,
   Id,
-  orNull,
+  makeNullable,
   Timestamp,
   TimestampInput,
 } from '../../platform/http/schemas.ts';
@@ -16,7 +16,7 @@ export const OptionIndex = z
   .min(0)
   .max(OPTION_COUNT - 1);
 
-export const VisibleMember = orNull(MemberSummary).openapi({
+export const VisibleMember = makeNullable(MemberSummary).openapi({
   description: 'Null when blocked, suspended or deleted',
 });
 
@@ -32,7 +32,7 @@ export const QuizSummary = z
     championReward: z.int(),
     cancelReason: z.string().nullable(),
     hasJoined: z.boolean(),
-    ownResult: orNull(z.object({ rank: z.int(), score: z.int(), correctCount: z.int() })),
+    ownResult: makeNullable(z.object({ rank: z.int(), score: z.int(), correctCount: z.int() })),
   })
   .openapi('QuizSummary');
 
@@ -56,7 +56,7 @@ export const QuizDetail = z
 
 export type QuizDetail = z.infer<typeof QuizDetail>;
 
-export const NextQuiz = z.object({ quiz: orNull(QuizDetail) }).openapi('NextQuiz');
+export const NextQuiz = z.object({ quiz: makeNullable(QuizDetail) }).openapi('NextQuiz');
 
 export const QuizOptionInput = z.object({ text: createTextSchema(1, 80) });
 

@@ -4,8 +4,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams, ReasonInput } from '../../platform/http/schemas.ts';
 import { cancelQuiz } from './cancel-quiz.ts';
@@ -25,7 +25,7 @@ quizStaffRoutes.openapi(
     path: '/staff/quizzes',
     summary: 'List all quizzes',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(QuizSummary)),
+    responses: describeJsonResponses(createPageSchema(QuizSummary)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -40,7 +40,7 @@ quizStaffRoutes.openapi(
     path: '/staff/quizzes/{id}',
     summary: 'Get a quiz with its questions and correct options',
     request: { params: IdParams },
-    responses: jsonResponses(StaffQuiz),
+    responses: describeJsonResponses(StaffQuiz),
   }),
   async context =>
     context.json(await getStaffQuiz(context.var.dependencies, context.req.valid('param').id), 200)
@@ -52,8 +52,8 @@ quizStaffRoutes.openapi(
     method: 'post',
     path: '/staff/quizzes',
     summary: 'Schedule a quiz',
-    request: { body: jsonBody(QuizInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(QuizInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -67,7 +67,7 @@ quizStaffRoutes.openapi(
     method: 'put',
     path: '/staff/quizzes/{id}',
     summary: 'Edit a quiz that has not started',
-    request: { params: IdParams, body: jsonBody(QuizInput) },
+    request: { params: IdParams, body: describeJsonBody(QuizInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -84,7 +84,7 @@ quizStaffRoutes.openapi(
     method: 'post',
     path: '/staff/quizzes/{id}/cancellation',
     summary: 'Cancel a quiz and notify its players',
-    request: { params: IdParams, body: jsonBody(ReasonInput) },
+    request: { params: IdParams, body: describeJsonBody(ReasonInput) },
     responses: emptyResponses,
   }),
   async context => {

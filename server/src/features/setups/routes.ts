@@ -4,8 +4,8 @@ import { createPageSchema } from '../../platform/http/pagination.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { CreatedResource, IdParams } from '../../platform/http/schemas.ts';
 import { deleteSetup } from './delete-setup.ts';
@@ -34,7 +34,7 @@ setupRoutes.openapi(
     path: '/setups',
     summary: 'List setups, optionally by search text, owner or gear item',
     request: { query: SetupListQuery },
-    responses: jsonResponses(createPageSchema(SetupSummary)),
+    responses: describeJsonResponses(createPageSchema(SetupSummary)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -52,7 +52,7 @@ setupRoutes.openapi(
     path: '/setups/{id}',
     summary: 'Get a setup with its photos and gear',
     request: { params: IdParams },
-    responses: jsonResponses(SetupDetail),
+    responses: describeJsonResponses(SetupDetail),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -69,8 +69,8 @@ setupRoutes.openapi(
     method: 'post',
     path: '/setups',
     summary: 'Create a setup',
-    request: { body: jsonBody(NewSetupInput) },
-    responses: jsonResponses(CreatedResource),
+    request: { body: describeJsonBody(NewSetupInput) },
+    responses: describeJsonResponses(CreatedResource),
   }),
   async context => {
     const { dependencies, viewer } = context.var;
@@ -84,7 +84,7 @@ setupRoutes.openapi(
     method: 'put',
     path: '/setups/{id}',
     summary: "Replace the title, photos and gear of the member's own setup",
-    request: { params: IdParams, body: jsonBody(SetupInput) },
+    request: { params: IdParams, body: describeJsonBody(SetupInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -122,7 +122,7 @@ for (const [method, summary, setHeart] of [
       path: '/setups/{id}/heart',
       summary,
       request: { params: IdParams },
-      responses: jsonResponses(HeartState),
+      responses: describeJsonResponses(HeartState),
     }),
     async context => {
       const { dependencies, viewer } = context.var;
@@ -141,7 +141,7 @@ setupRoutes.openapi(
     path: '/gear-suggestions',
     summary: 'Suggest brands, or the models of one brand, that members have entered',
     request: { query: GearSuggestionQuery },
-    responses: jsonResponses(GearSuggestions),
+    responses: describeJsonResponses(GearSuggestions),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { staffAccess } from '../../platform/http/access.ts';
 import { createPageSchema, SequenceCursorQuery } from '../../platform/http/pagination.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { getQueueCounts, listAuditRecords } from './queries.ts';
 import { AuditRecord, QueueCounts } from './schemas.ts';
 
@@ -13,7 +13,7 @@ staffRoutes.openapi(
     method: 'get',
     path: '/staff/queue-counts',
     summary: 'Count the items in each staff queue',
-    responses: jsonResponses(QueueCounts),
+    responses: describeJsonResponses(QueueCounts),
   }),
   async context => context.json(await getQueueCounts(context.var.dependencies), 200)
 );
@@ -25,7 +25,7 @@ staffRoutes.openapi(
     path: '/staff/audit-log',
     summary: 'List staff actions, newest first',
     request: { query: SequenceCursorQuery },
-    responses: jsonResponses(createPageSchema(AuditRecord)),
+    responses: describeJsonResponses(createPageSchema(AuditRecord)),
   }),
   async context =>
     context.json(

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { accountAccess } from '../../platform/http/access.ts';
 import { createPageSchema } from '../../platform/http/pagination.ts';
-import { createRouter, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, describeJsonResponses } from '../../platform/http/router.ts';
 import { listWalletEntries } from './queries.ts';
 import { WalletEntry, WalletHistoryQuery } from './schemas.ts';
 
@@ -14,7 +14,7 @@ walletRoutes.openapi(
     path: '/me/wallet-entries',
     summary: 'List the wallet history, newest first',
     request: { query: WalletHistoryQuery },
-    responses: jsonResponses(createPageSchema(WalletEntry)),
+    responses: describeJsonResponses(createPageSchema(WalletEntry)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

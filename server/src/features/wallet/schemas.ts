@@ -6,7 +6,7 @@ import { createCursorSchema } from '../../platform/http/pagination.ts';
 import {
   createTextSchema,
   Id,
-  orNull,
+  makeNullable,
   Reason,
   Timestamp,
   TimestampInput,
@@ -19,7 +19,7 @@ export const WalletEntry = z
     id: z.int(),
     delta: z.int(),
     reason: z.enum(ledgerReason.enumValues),
-    missionKey: orNull(z.enum(MISSION_KEYS)),
+    missionKey: makeNullable(z.enum(MISSION_KEYS)),
     subject: z
       .string()
       .nullable()

@@ -3,8 +3,8 @@ import { staffAccess } from '../../platform/http/access.ts';
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { adjustWallet } from './adjust-wallet.ts';
 import { getMemberWallet } from './queries.ts';
@@ -19,7 +19,7 @@ walletStaffRoutes.openapi(
     path: '/staff/wallet',
     summary: 'Find a member’s wallet by handle',
     request: { query: MemberWalletQuery },
-    responses: jsonResponses(MemberWallet),
+    responses: describeJsonResponses(MemberWallet),
   }),
   async context => {
     const { handle } = context.req.valid('query');
@@ -33,7 +33,7 @@ walletStaffRoutes.openapi(
     method: 'post',
     path: '/staff/wallet-adjustments',
     summary: 'Add points to a wallet or deduct them, without changing rank points',
-    request: { body: jsonBody(WalletAdjustmentInput) },
+    request: { body: describeJsonBody(WalletAdjustmentInput) },
     responses: emptyResponses,
   }),
   async context => {

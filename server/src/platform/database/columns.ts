@@ -8,12 +8,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-export function uuidPrimaryKey(): HasDefault<IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>> {
+export function defineUuidPrimaryKey(): HasDefault<
+  IsPrimaryKey<NotNull<PgUUIDBuilderInitial<''>>>
+> {
   return uuid().primaryKey().defaultRandom();
 }
 
 /** For append-only tables, where the id is also the chronological order. */
-export function sequencePrimaryKey(): IsIdentity<
+export function defineSequencePrimaryKey(): IsIdentity<
   IsPrimaryKey<NotNull<PgBigInt53BuilderInitial<''>>>,
   'always'
 > {
@@ -21,6 +23,6 @@ export function sequencePrimaryKey(): IsIdentity<
 }
 
 /** Millisecond precision matches `Date`, so that a cursor identifies its row exactly. */
-export function instant(): PgTimestampBuilderInitial<''> {
+export function defineTimestamp(): PgTimestampBuilderInitial<''> {
   return timestamp({ withTimezone: true, precision: 3 });
 }

@@ -28,7 +28,7 @@ export function createRouter(): Router {
   });
 }
 
-export function jsonBody<Schema extends z.ZodType>(
+export function describeJsonBody<Schema extends z.ZodType>(
   schema: Schema
 ): { required: true; content: JsonContent<Schema> } {
   // Without `required`, a request that has no body skips validation.
@@ -42,7 +42,7 @@ export const errorResponses = {
   },
 };
 
-export function jsonResponses<Schema extends z.ZodType>(
+export function describeJsonResponses<Schema extends z.ZodType>(
   schema: Schema
 ): { 200: { description: string; content: JsonContent<Schema> } } & typeof errorResponses {
   return {

@@ -52,6 +52,8 @@ export const ReasonInput = z.object({ reason: Reason }).openapi('ReasonInput');
 export const CreatedResource = z.object({ id: Id }).openapi('CreatedResource');
 
 /** `schema.nullable()` would make a named component nullable in every route that shares it. */
-export function orNull<Schema extends z.ZodType>(schema: Schema): z.ZodUnion<[Schema, z.ZodNull]> {
+export function makeNullable<Schema extends z.ZodType>(
+  schema: Schema
+): z.ZodUnion<[Schema, z.ZodNull]> {
   return z.union([schema, z.null()]);
 }

@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { accountAccess, memberAccess } from '../../platform/http/access.ts';
 import { createPageSchema, TimeCursorQuery } from '../../platform/http/pagination.ts';
-import { createRouter, emptyResponses, jsonResponses } from '../../platform/http/router.ts';
+import { createRouter, emptyResponses, describeJsonResponses } from '../../platform/http/router.ts';
 import { blockMember, unblockMember } from './block-member.ts';
 import { listBlockedMembers } from './queries.ts';
 import { BlockedMember, BlockParams } from './schemas.ts';
@@ -47,7 +47,7 @@ blockRoutes.openapi(
     path: '/me/blocks',
     summary: 'List the members whom the account has blocked, newest first',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(BlockedMember)),
+    responses: describeJsonResponses(createPageSchema(BlockedMember)),
   }),
   async context => {
     const { dependencies, viewer } = context.var;

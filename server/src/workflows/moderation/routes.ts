@@ -1,7 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { memberAccess } from '../../platform/http/access.ts';
 import { consumeRateLimit, type RateLimit } from '../../platform/http/rate-limit.ts';
-import { createRouter, emptyResponses, jsonBody } from '../../platform/http/router.ts';
+import { createRouter, emptyResponses, describeJsonBody } from '../../platform/http/router.ts';
 import { ReportInput } from './schemas.ts';
 import { submitReport } from './submit-report.ts';
 
@@ -15,7 +15,7 @@ moderationRoutes.openapi(
     method: 'post',
     path: '/reports',
     summary: 'Report a setup, entry, feed post or member',
-    request: { body: jsonBody(ReportInput) },
+    request: { body: describeJsonBody(ReportInput) },
     responses: emptyResponses,
   }),
   async context => {

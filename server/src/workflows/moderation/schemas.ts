@@ -2,7 +2,13 @@ import { z } from '@hono/zod-openapi';
 import { Photo } from '../../core/media/photo.ts';
 import { MemberSummary } from '../../core/members/member-summary.ts';
 import { reportCategory, reportTargetType } from '../../platform/database/schema/reports.ts';
-import { createTextSchema, Id, orNull, Reason, Timestamp } from '../../platform/http/schemas.ts';
+import {
+  createTextSchema,
+  Id,
+  makeNullable,
+  Reason,
+  Timestamp,
+} from '../../platform/http/schemas.ts';
 
 const ReportTargetType = z.enum(reportTargetType.enumValues).openapi('ReportTargetType');
 const ReportCategory = z.enum(reportCategory.enumValues);
@@ -33,7 +39,7 @@ export const ModerationTarget = z
     title: z.string().openapi({ description: "A post's excerpt, and empty for a member" }),
     details: z.array(z.string()).openapi({ description: "A setup's gear or an entry's contest" }),
     photos: z.array(Photo),
-    owner: orNull(TargetOwner).openapi({ description: 'Null for a post' }),
+    owner: makeNullable(TargetOwner).openapi({ description: 'Null for a post' }),
     isHidden: z.boolean(),
   })
   .openapi('ModerationTarget');

@@ -4,8 +4,8 @@ import { createPageSchema, TimeCursorQuery } from '../../platform/http/paginatio
 import {
   createRouter,
   emptyResponses,
-  jsonBody,
-  jsonResponses,
+  describeJsonBody,
+  describeJsonResponses,
 } from '../../platform/http/router.ts';
 import { IdParams, ReasonInput } from '../../platform/http/schemas.ts';
 import { dismissReport } from './close-reports.ts';
@@ -24,7 +24,7 @@ moderationStaffRoutes.openapi(
     path: '/staff/reports',
     summary: 'List the targets that have open reports, oldest first',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(ReportedItem)),
+    responses: describeJsonResponses(createPageSchema(ReportedItem)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -38,7 +38,7 @@ moderationStaffRoutes.openapi(
     method: 'post',
     path: '/staff/reports/{id}/dismissal',
     summary: 'Dismiss a report and the other open reports on its target',
-    request: { params: IdParams, body: jsonBody(ReasonInput) },
+    request: { params: IdParams, body: describeJsonBody(ReasonInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -56,7 +56,7 @@ moderationStaffRoutes.openapi(
     path: '/staff/hidden-content',
     summary: 'List hidden setups, entries and posts, most recently hidden first',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(Restriction)),
+    responses: describeJsonResponses(createPageSchema(Restriction)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -70,7 +70,7 @@ moderationStaffRoutes.openapi(
     method: 'put',
     path: '/staff/content/{id}/visibility',
     summary: 'Hide or restore a setup, entry or post',
-    request: { params: IdParams, body: jsonBody(VisibilityInput) },
+    request: { params: IdParams, body: describeJsonBody(VisibilityInput) },
     responses: emptyResponses,
   }),
   async context => {
@@ -88,7 +88,7 @@ moderationStaffRoutes.openapi(
     path: '/staff/suspended-members',
     summary: 'List suspended members, most recently suspended first',
     request: { query: TimeCursorQuery },
-    responses: jsonResponses(createPageSchema(Restriction)),
+    responses: describeJsonResponses(createPageSchema(Restriction)),
   }),
   async context => {
     const { cursor } = context.req.valid('query');
@@ -102,7 +102,7 @@ moderationStaffRoutes.openapi(
     method: 'put',
     path: '/staff/members/{id}/suspension',
     summary: 'Suspend a member or lift the suspension',
-    request: { params: IdParams, body: jsonBody(SuspensionInput) },
+    request: { params: IdParams, body: describeJsonBody(SuspensionInput) },
     responses: emptyResponses,
   }),
   async context => {

@@ -9,7 +9,11 @@ import { FormBody } from '@/components/form/FormBody';
 import { PhoneField } from '@/components/form/PhoneField';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { optionalText, requiredPhone, requiredText } from '@/components/form/validators';
+import {
+  createOptionalTextSchema,
+  createPhoneSchema,
+  createRequiredTextSchema,
+} from '@/components/form/validators';
 import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showSuccessToast } from '@/components/toasts';
@@ -18,12 +22,12 @@ import { useSaveAddress } from '../api/hooks';
 import { RegionFields } from './RegionFields';
 
 const schema = object({
-  recipient: requiredText(limits.AddressInput.recipient),
-  phone: requiredPhone(),
+  recipient: createRequiredTextSchema(limits.AddressInput.recipient),
+  phone: createPhoneSchema(),
   province: string().required(() => i18n.t('addresses:form.provinceRequired')),
   ward: string().required(() => i18n.t('addresses:form.wardRequired')),
-  line: requiredText(limits.AddressInput.line),
-  district: optionalText(limits.AddressInput.district),
+  line: createRequiredTextSchema(limits.AddressInput.line),
+  district: createOptionalTextSchema(limits.AddressInput.district),
 });
 
 const emptyValues = { recipient: '', phone: '', province: '', ward: '', line: '', district: '' };

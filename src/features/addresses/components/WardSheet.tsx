@@ -8,7 +8,7 @@ import { limits } from '@/api/generated/limits';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { requiredText } from '@/components/form/validators';
+import { createRequiredTextSchema } from '@/components/form/validators';
 import { Icon } from '@/components/Icon';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
@@ -17,7 +17,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useWards } from '../api/hooks';
 
-const schema = object({ search: requiredText(limits.AddressInput.ward) });
+const schema = object({ search: createRequiredTextSchema(limits.AddressInput.ward) });
 
 interface WardSheetProps extends SheetProps {
   province: string;

@@ -7,13 +7,15 @@ import type { Schemas } from '@/api/types';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { optionalText } from '@/components/form/validators';
+import { createOptionalTextSchema } from '@/components/form/validators';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
 import { showSuccessToast } from '@/components/toasts';
 import { useShipDelivery } from '../api/staffHooks';
 
-const schema = object({ trackingCode: optionalText(limits.ShipmentInput.trackingCode) });
+const schema = object({
+  trackingCode: createOptionalTextSchema(limits.ShipmentInput.trackingCode),
+});
 
 interface ShipmentSheetProps extends SheetProps {
   delivery: Schemas['PendingDelivery'];

@@ -4,9 +4,13 @@ import { limits } from '@/api/generated/limits';
 import type { Schemas } from '@/api/types';
 import { formatPhone } from '@/components/form/formatPhone';
 import { type Form, useForm } from '@/components/form/useForm';
-import { optionalText, requiredPhone, requiredText } from '@/components/form/validators';
+import {
+  createOptionalTextSchema,
+  createPhoneSchema,
+  createRequiredTextSchema,
+} from '@/components/form/validators';
 import { usePhotoSubmission } from '@/features/photos/api/hooks';
-import { requiredPhoto } from '@/features/photos/requiredPhoto';
+import { createPhotoSchema } from '@/features/photos/createPhotoSchema';
 import { useAccountValue } from '@/store/accountValues';
 import { useSubmitEntry } from '../api/hooks';
 
@@ -22,11 +26,11 @@ interface EntryValues extends Contact {
 }
 
 const schema = object({
-  photoUri: requiredPhoto(),
-  title: requiredText(limits.EntryInput.title),
-  fullName: requiredText(limits.EntryInput.fullName),
-  phone: requiredPhone(),
-  note: optionalText(limits.EntryInput.note),
+  photoUri: createPhotoSchema(),
+  title: createRequiredTextSchema(limits.EntryInput.title),
+  fullName: createRequiredTextSchema(limits.EntryInput.fullName),
+  phone: createPhoneSchema(),
+  note: createOptionalTextSchema(limits.EntryInput.note),
 });
 
 function getInitialValues(

@@ -10,27 +10,27 @@ import { FormBody } from '@/components/form/FormBody';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
 import {
-  optionalText,
+  createOptionalTextSchema,
   parseInteger,
-  requiredInteger,
-  requiredText,
+  createIntegerSchema,
+  createRequiredTextSchema,
 } from '@/components/form/validators';
 import { useCloseScreen } from '@/components/layout/useCloseScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { showSuccessToast } from '@/components/toasts';
 import { usePhotoSubmission } from '@/features/photos/api/hooks';
 import { PhotoField } from '@/features/photos/components/PhotoField';
-import { requiredPhoto } from '@/features/photos/requiredPhoto';
+import { createPhotoSchema } from '@/features/photos/createPhotoSchema';
 import { useSaveGift } from '../api/staffHooks';
 
 const SQUARE = { width: 1, height: 1 };
 
 const schema = object({
-  imageUri: requiredPhoto(),
-  name: requiredText(limits.GiftInput.name),
-  description: optionalText(limits.GiftInput.description),
-  cost: requiredInteger(1, limits.GiftInput.cost),
-  stock: requiredInteger(0, limits.GiftInput.stock),
+  imageUri: createPhotoSchema(),
+  name: createRequiredTextSchema(limits.GiftInput.name),
+  description: createOptionalTextSchema(limits.GiftInput.description),
+  cost: createIntegerSchema(1, limits.GiftInput.cost),
+  stock: createIntegerSchema(0, limits.GiftInput.stock),
 });
 
 const emptyValues = {

@@ -9,7 +9,7 @@ import { FieldError } from '@/components/form/Field';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
 import { getFieldError, useForm } from '@/components/form/useForm';
-import { optionalText, requiredText } from '@/components/form/validators';
+import { createOptionalTextSchema, createRequiredTextSchema } from '@/components/form/validators';
 import { BottomSheet, type SheetProps } from '@/components/sheets/BottomSheet';
 import { Text } from '@/components/Text';
 import { showSuccessToast } from '@/components/toasts';
@@ -23,9 +23,9 @@ const CATEGORIES: ReportCategory[] = ['spam', 'offensive', 'harassment', 'stolen
 
 const schema = object({
   category: string().required(() => i18n.t('moderation:report.categoryRequired')),
-  reason: optionalText(limits.ReportInput.reason).when('category', {
+  reason: createOptionalTextSchema(limits.ReportInput.reason).when('category', {
     is: 'other',
-    then: () => requiredText(limits.ReportInput.reason),
+    then: () => createRequiredTextSchema(limits.ReportInput.reason),
   }),
 });
 

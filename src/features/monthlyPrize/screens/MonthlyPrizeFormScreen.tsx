@@ -9,7 +9,11 @@ import { FormBody } from '@/components/form/FormBody';
 import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { parseInteger, requiredInteger, requiredText } from '@/components/form/validators';
+import {
+  parseInteger,
+  createIntegerSchema,
+  createRequiredTextSchema,
+} from '@/components/form/validators';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useCloseScreen } from '@/components/layout/useCloseScreen';
@@ -22,9 +26,9 @@ import { formatMonth } from '../months';
 const fieldLimits = limits.MonthlyPrizeInput;
 
 const schema = object({
-  sponsor: requiredText(fieldLimits.sponsor),
-  name: requiredText(fieldLimits.name),
-  quantity: requiredInteger(1, fieldLimits.quantity),
+  sponsor: createRequiredTextSchema(fieldLimits.sponsor),
+  name: createRequiredTextSchema(fieldLimits.name),
+  quantity: createIntegerSchema(1, fieldLimits.quantity),
 });
 
 function MonthlyPrizeForm({ summary }: { summary: Schemas['MonthSummary'] }): ReactElement {

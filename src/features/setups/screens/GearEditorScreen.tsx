@@ -8,7 +8,7 @@ import { DiscardPrompt } from '@/components/form/DiscardPrompt';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { TextField } from '@/components/form/TextField';
 import { useForm } from '@/components/form/useForm';
-import { optionalText, requiredText } from '@/components/form/validators';
+import { createOptionalTextSchema, createRequiredTextSchema } from '@/components/form/validators';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { CategoryField } from '../components/editor/CategoryField';
@@ -16,9 +16,9 @@ import { GearNameField } from '../components/editor/GearNameField';
 import type { GearChange } from '../setupFormValues';
 
 const gearSchema = object({
-  brand: requiredText(limits.GearItemInput.brand),
-  model: optionalText(limits.GearItemInput.model),
-  notes: optionalText(limits.GearItemInput.notes),
+  brand: createRequiredTextSchema(limits.GearItemInput.brand),
+  model: createOptionalTextSchema(limits.GearItemInput.model),
+  notes: createOptionalTextSchema(limits.GearItemInput.notes),
 });
 
 /** Returns the item to the setup editor and sends nothing, so it also works offline. */

@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { Id, orNull, Timestamp } from '../../../platform/http/schemas.ts';
+import { Id, makeNullable, Timestamp } from '../../../platform/http/schemas.ts';
 import { OptionIndex, VisibleMember } from '../schemas.ts';
 
 export const ClientMessage = z.discriminatedUnion('type', [
@@ -31,7 +31,7 @@ export const ServerMessage = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('joined'),
     totalScore: z.int().openapi({ description: 'Counts only questions whose result is public' }),
-    lastAnswer: orNull(z.object({ questionId: Id, choice: z.int() })),
+    lastAnswer: makeNullable(z.object({ questionId: Id, choice: z.int() })),
   }),
   z.object({ type: z.literal('heartbeat'), serverTime: Timestamp, playerCount: z.int() }),
   z.object({ type: z.literal('waiting'), startsAt: Timestamp }),
@@ -52,7 +52,7 @@ export const ServerMessage = z.discriminatedUnion('type', [
     .openapi('QuizResultMessage'),
   z.object({
     type: z.literal('champion'),
-    champion: orNull(z.object({ score: z.int(), member: VisibleMember })),
+    champion: makeNullable(z.object({ score: z.int(), member: VisibleMember })),
     ...standingShape,
   }),
   z.object({ type: z.literal('cancelled'), reason: z.string() }),

@@ -20,7 +20,7 @@ export interface Player {
 }
 
 /** So that no player is always the last to receive a question. */
-function shuffle<Item>(items: Iterable<Item>): Item[] {
+function shuffleItems<Item>(items: Iterable<Item>): Item[] {
   return [...items]
     .map(item => ({ item, sortKey: randomInt(2 ** 30) }))
     .sort((first, second) => first.sortKey - second.sortKey)
@@ -93,7 +93,7 @@ export class QuizRoom {
     const { key, loadEncoder } = getBroadcast(this.dependencies, this.quiz, phase);
     if (key !== this.current?.key) {
       this.current = { key, encodeFrame: await loadEncoder(), isFinal: isDecided(this.quiz) };
-      for (const player of shuffle(this.players)) this.sendCurrentFrame(player);
+      for (const player of shuffleItems(this.players)) this.sendCurrentFrame(player);
     }
     this.playerCount = await database.$count(quizPlayers, eq(quizPlayers.quizId, this.quiz.id));
     return phase.changesAt;

@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const addresses = pgTable(
   'addresses',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -18,7 +18,7 @@ export const addresses = pgTable(
     district: text(),
     province: text().notNull(),
     isDefault: boolean().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     index().on(table.userId),

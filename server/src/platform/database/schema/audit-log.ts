@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, sequencePrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineSequencePrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const AUDIT_ACTIONS = [
@@ -33,7 +33,7 @@ export const AUDIT_ACTIONS = [
 export const auditLog = pgTable(
   'audit_log',
   {
-    id: sequencePrimaryKey(),
+    id: defineSequencePrimaryKey(),
     staffId: uuid()
       .notNull()
       .references(() => users.id),
@@ -44,7 +44,7 @@ export const auditLog = pgTable(
     /** The title or code of the target at the time of the action. */
     subject: text().notNull(),
     reason: text(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [index().on(table.targetId), index().on(table.memberId)]
 );

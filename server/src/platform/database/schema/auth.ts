@@ -1,6 +1,6 @@
 import { bigint, index, integer, pgTable, text, uuid, varchar } from 'drizzle-orm/pg-core';
 import { LOCALES } from '../../locale.ts';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -8,17 +8,17 @@ export const signInCodes = pgTable('sign_in_codes', {
   codeHash: text().notNull(),
   locale: text({ enum: LOCALES }).notNull(),
   attemptCount: integer().notNull(),
-  expiresAt: instant().notNull(),
+  expiresAt: defineTimestamp().notNull(),
 });
 
 export const sessions = pgTable(
   'sessions',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    expiresAt: instant().notNull(),
+    expiresAt: defineTimestamp().notNull(),
   },
   table => [index().on(table.userId)]
 );
@@ -30,7 +30,7 @@ export const refreshTokens = pgTable(
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    rotatedAt: instant(),
+    rotatedAt: defineTimestamp(),
   },
   table => [index().on(table.sessionId)]
 );

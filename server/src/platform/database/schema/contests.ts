@@ -10,14 +10,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
 import { users } from './users.ts';
 
 export const contests = pgTable(
   'contests',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     title: text().notNull(),
     rulesMd: text().notNull(),
     /** One prize per line: rank n wins line n. */
@@ -25,10 +25,10 @@ export const contests = pgTable(
     coverId: text()
       .notNull()
       .references(() => media.id),
-    startsAt: instant().notNull(),
-    endsAt: instant().notNull(),
-    announcedAt: instant(),
-    resultsAt: instant(),
+    startsAt: defineTimestamp().notNull(),
+    endsAt: defineTimestamp().notNull(),
+    announcedAt: defineTimestamp(),
+    resultsAt: defineTimestamp(),
     /** Set with `resultsAt`, so that a page of finished contests counts no entries. */
     finalEntryCount: integer(),
     cancelReason: text(),
@@ -49,7 +49,7 @@ export const entryStatus = pgEnum('entry_status', ['pending', 'approved', 'rejec
 export const entries = pgTable(
   'entries',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     contestId: uuid()
       .notNull()
       .references(() => contests.id),
@@ -67,8 +67,8 @@ export const entries = pgTable(
     status: entryStatus().notNull(),
     rejectReason: text(),
     /** The latest submission; a resubmission moves it. */
-    submittedAt: instant().notNull(),
-    hiddenAt: instant(),
+    submittedAt: defineTimestamp().notNull(),
+    hiddenAt: defineTimestamp(),
   },
   table => [
     unique().on(table.userId, table.contestId),

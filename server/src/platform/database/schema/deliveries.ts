@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, integer, jsonb, pgView, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../columns.ts';
+import { defineTimestamp } from '../columns.ts';
 import type { AddressCopy } from './addresses.ts';
 import { prizeSource, prizeStatus } from './prizes.ts';
 
@@ -22,10 +22,10 @@ export const deliveries = pgView('deliveries', {
   address: jsonb().$type<AddressCopy>(),
   trackingCode: text(),
   cancelReason: text(),
-  claimDeadline: instant(),
-  createdAt: instant().notNull(),
+  claimDeadline: defineTimestamp(),
+  createdAt: defineTimestamp().notNull(),
   /** For a prize, the time of its claim, or of its award until then. */
-  requestedAt: instant().notNull(),
+  requestedAt: defineTimestamp().notNull(),
 }).as(sql`
   select id, user_id, source::text, source_id, source_title, name, null::text as image_id,
     null::integer as cost, status::text, status = 'requested' as is_pending, address, tracking_code,

@@ -1,12 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
 
 export const groupPosts = pgTable(
   'group_posts',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     externalId: text().notNull().unique(),
     excerpt: text().notNull(),
     imageId: text().references(() => media.id),
@@ -15,8 +15,8 @@ export const groupPosts = pgTable(
     comments: integer(),
     shares: integer(),
     permalink: text().notNull(),
-    postedAt: instant().notNull(),
-    hiddenAt: instant(),
+    postedAt: defineTimestamp().notNull(),
+    hiddenAt: defineTimestamp(),
     /** Once set, imports refresh only the counts, and keep the text and image that staff chose. */
     isEditedByStaff: boolean().notNull().default(false),
   },

@@ -10,7 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import type { AddressCopy } from './addresses.ts';
 import { media } from './media.ts';
 import { users } from './users.ts';
@@ -18,7 +18,7 @@ import { users } from './users.ts';
 export const gifts = pgTable(
   'gifts',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     name: text().notNull(),
     description: text().notNull().default(''),
     imageId: text()
@@ -54,7 +54,7 @@ export const redemptions = pgTable(
     address: jsonb().$type<AddressCopy>(),
     trackingCode: text(),
     cancelReason: text(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     index().on(table.userId, table.createdAt),

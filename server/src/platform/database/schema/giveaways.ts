@@ -8,14 +8,14 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
 import { users } from './users.ts';
 
 export const giveaways = pgTable(
   'giveaways',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     title: text().notNull(),
     prize: text().notNull(),
     rulesMd: text().notNull(),
@@ -27,10 +27,10 @@ export const giveaways = pgTable(
     seedHash: text().notNull(),
     ticketCount: integer().notNull().default(0),
     winnerTicketIndex: integer(),
-    createdAt: instant().notNull(),
-    endsAt: instant().notNull(),
-    announcedAt: instant(),
-    drawnAt: instant(),
+    createdAt: defineTimestamp().notNull(),
+    endsAt: defineTimestamp().notNull(),
+    announcedAt: defineTimestamp(),
+    drawnAt: defineTimestamp(),
     cancelReason: text(),
   },
   table => [index().on(table.endsAt, table.id)]
@@ -48,7 +48,7 @@ export const tickets = pgTable(
     /** Null once the account is deleted. The ticket stays, so that the draw still verifies. */
     userId: uuid().references(() => users.id),
     source: ticketSource().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     primaryKey({ columns: [table.giveawayId, table.ticketIndex] }),

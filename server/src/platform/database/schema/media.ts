@@ -1,5 +1,5 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../columns.ts';
+import { defineTimestamp } from '../columns.ts';
 import { users } from './users.ts';
 
 export const media = pgTable(
@@ -11,9 +11,9 @@ export const media = pgTable(
     width: integer().notNull(),
     height: integer().notNull(),
     thumbhash: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
     /** Set while nothing references the photo: from this instant it is gone. */
-    expiresAt: instant(),
+    expiresAt: defineTimestamp(),
   },
   table => [index().on(table.ownerId), index().on(table.expiresAt)]
 );

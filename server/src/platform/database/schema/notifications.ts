@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, sequencePrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineSequencePrimaryKey } from '../columns.ts';
 import { sessions } from './auth.ts';
 import { users } from './users.ts';
 
@@ -42,20 +42,20 @@ export type AlertCategory = (typeof ALERT_CATEGORIES)[number];
 export const notifications = pgTable(
   'notifications',
   {
-    id: sequencePrimaryKey(),
+    id: defineSequencePrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
     type: text({ enum: NOTIFICATION_TYPES }).notNull(),
     /** The id of what a tap opens. */
     targetId: uuid(),
-    /** The title of the contest, gift or other thing that the notification is about. */
+    /** The title of the contest, gift or other target of the notification. */
     subject: text().notNull(),
     /** A reason, prize or tracking code, depending on `type`. */
     detail: text(),
     isEmailPending: boolean().notNull().default(false),
-    createdAt: instant().notNull(),
-    readAt: instant(),
+    createdAt: defineTimestamp().notNull(),
+    readAt: defineTimestamp(),
   },
   table => [
     index().on(table.userId, table.id),

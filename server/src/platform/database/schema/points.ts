@@ -11,7 +11,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, sequencePrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineSequencePrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const ledgerReason = pgEnum('ledger_reason', [
@@ -27,7 +27,7 @@ export const ledgerReason = pgEnum('ledger_reason', [
 export const ledgerEntries = pgTable(
   'ledger_entries',
   {
-    id: sequencePrimaryKey(),
+    id: defineSequencePrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -35,7 +35,7 @@ export const ledgerEntries = pgTable(
     reason: ledgerReason().notNull(),
     /** The date, mission period, quiz, redemption or adjustment that this entry settles. */
     referenceKey: text().notNull(),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     unique('ledger_entries_settled_once').on(table.userId, table.reason, table.referenceKey),
@@ -85,8 +85,8 @@ export const userBadges = pgTable(
       .notNull()
       .references(() => users.id),
     badgeKey: text({ enum: BADGE_KEYS }).notNull(),
-    earnedAt: instant().notNull(),
-    celebratedAt: instant(),
+    earnedAt: defineTimestamp().notNull(),
+    celebratedAt: defineTimestamp(),
   },
   table => [primaryKey({ columns: [table.userId, table.badgeKey] })]
 );
@@ -102,7 +102,7 @@ export type Board = (typeof BOARDS)[number];
 export const scoreCounts = pgTable(
   'score_counts',
   {
-    id: sequencePrimaryKey(),
+    id: defineSequencePrimaryKey(),
     board: text({ enum: BOARDS }).notNull(),
     score: integer().notNull(),
     memberCount: integer().notNull(),

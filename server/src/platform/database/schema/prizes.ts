@@ -10,7 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import type { AddressCopy } from './addresses.ts';
 import { users } from './users.ts';
 
@@ -26,7 +26,7 @@ export const prizeStatus = pgEnum('prize_status', [
 export const prizes = pgTable(
   'prizes',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -40,9 +40,9 @@ export const prizes = pgTable(
     address: jsonb().$type<AddressCopy>(),
     trackingCode: text(),
     cancelReason: text(),
-    awardedAt: instant().notNull(),
-    claimDeadline: instant().notNull(),
-    claimedAt: instant(),
+    awardedAt: defineTimestamp().notNull(),
+    claimDeadline: defineTimestamp().notNull(),
+    claimedAt: defineTimestamp(),
   },
   table => [
     unique('prizes_awarded_once').on(table.userId, table.sourceId),
@@ -54,14 +54,14 @@ export const prizes = pgTable(
 export const monthlyPrizes = pgTable(
   'monthly_prizes',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     /** The calendar month in Vietnam, as YYYY-MM. */
     month: text().notNull().unique(),
     sponsor: text().notNull(),
     name: text().notNull(),
     quantity: integer().notNull(),
     /** When the winners were awarded. */
-    closedAt: instant(),
+    closedAt: defineTimestamp(),
   },
   table => [check('monthly_prizes_quantity_positive', sql`${table.quantity} > 0`)]
 );

@@ -1,17 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const quizzes = pgTable(
   'quizzes',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     title: text().notNull(),
     rulesMd: text().notNull(),
-    startsAt: instant().notNull(),
+    startsAt: defineTimestamp().notNull(),
     questionSeconds: integer().notNull().default(15),
-    finishedAt: instant(),
+    finishedAt: defineTimestamp(),
     championId: uuid().references(() => users.id),
     cancelReason: text(),
     /** Set at the finish, like `topScores`, so that deleting an account changes no result. */
@@ -31,7 +31,7 @@ export const quizzes = pgTable(
 export const quizQuestions = pgTable(
   'quiz_questions',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     quizId: uuid()
       .notNull()
       .references(() => quizzes.id),

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { users } from './users.ts';
 
 export const reportTargetType = pgEnum('report_target_type', ['setup', 'entry', 'post', 'user']);
@@ -20,7 +20,7 @@ export const reportStatus = pgEnum('report_status', ['open', 'actioned', 'dismis
 export const reports = pgTable(
   'reports',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     /** Null once the reporter's account is deleted. */
     reporterId: uuid().references(() => users.id),
     targetType: reportTargetType().notNull(),
@@ -29,7 +29,7 @@ export const reports = pgTable(
     /** The reporter's own words. Required only for the category `other`. */
     reason: text().notNull(),
     status: reportStatus().notNull().default('open'),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     uniqueIndex('reports_one_open_index')

@@ -10,14 +10,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 import { media } from './media.ts';
 import { users } from './users.ts';
 
 export const setups = pgTable(
   'setups',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id),
@@ -32,9 +32,9 @@ export const setups = pgTable(
     gearCount: integer().notNull().default(0),
     /** The words of the title, brands and models, normalized, each preceded by a space. */
     searchText: text().notNull(),
-    createdAt: instant().notNull(),
-    updatedAt: instant().notNull(),
-    hiddenAt: instant(),
+    createdAt: defineTimestamp().notNull(),
+    updatedAt: defineTimestamp().notNull(),
+    hiddenAt: defineTimestamp(),
   },
   table => [
     uniqueIndex().on(table.userId, table.clientId),
@@ -120,7 +120,7 @@ export const hearts = pgTable(
     setupId: uuid()
       .notNull()
       .references(() => setups.id, { onDelete: 'cascade' }),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [primaryKey({ columns: [table.userId, table.setupId] }), index().on(table.setupId)]
 );

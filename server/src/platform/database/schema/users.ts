@@ -13,14 +13,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { LOCALES } from '../../locale.ts';
-import { instant, uuidPrimaryKey } from '../columns.ts';
+import { defineTimestamp, defineUuidPrimaryKey } from '../columns.ts';
 
 export const userRole = pgEnum('user_role', ['member', 'staff']);
 
 export const users = pgTable(
   'users',
   {
-    id: uuidPrimaryKey(),
+    id: defineUuidPrimaryKey(),
     /** Null once the account is deleted. */
     email: text().unique(),
     /** Null until registration. */
@@ -45,11 +45,11 @@ export const users = pgTable(
       .generatedAlwaysAs(
         sql`role = 'member' and registered_at is not null and suspended_at is null and deleted_at is null`
       ),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
     /** When the member chose a handle and accepted the terms. */
-    registeredAt: instant(),
-    suspendedAt: instant(),
-    deletedAt: instant(),
+    registeredAt: defineTimestamp(),
+    suspendedAt: defineTimestamp(),
+    deletedAt: defineTimestamp(),
   },
   table => [
     index()
@@ -79,7 +79,7 @@ export const blocks = pgTable(
     blockedId: uuid()
       .notNull()
       .references(() => users.id),
-    createdAt: instant().notNull(),
+    createdAt: defineTimestamp().notNull(),
   },
   table => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),

@@ -2,6 +2,6 @@ import { string, type StringSchema } from 'yup';
 import { i18n } from '@/i18n/i18n';
 
 /** The validator of a `PhotoField`. */
-export function requiredPhoto(): StringSchema {
+export function createPhotoSchema(): StringSchema {
   return string().required(() => i18n.t('photos:required'));
 }
