@@ -4,7 +4,7 @@ export const TOP_SCORE_COUNT = 10;
 
 const MAX_QUESTION_SCORE = 1000;
 /** Lets every process commit the answers that it received just before `endsAt`. */
-const RESULT_DELAY_MS = 1000;
+export const RESULT_DELAY_MS = 1000;
 const RESULT_DURATION_MS = 5000;
 
 interface Schedule {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { isEligibleMember } from '../../core/visibility/predicates.ts';
 import type { Queryable } from '../../platform/database/client.ts';
 import { quizAnswers, quizPlayers } from '../../platform/database/schema/quizzes.ts';
@@ -19,25 +19,25 @@ export async function listStandings(
   questionCount: number
 ): Promise<Standing[]> {
   const questionIds = quiz.questions.slice(0, questionCount).map(question => question.id);
-  const ifCorrect = sql`filter (where ${quizAnswers.score} > 0)`;
-  const score = sql<number>`coalesce(sum(${quizAnswers.score}), 0)::int`;
+  // A union instead of a join. The statistics expect one row for a new quiz's ids, and the nested
+  // loop that PostgreSQL then picks is quadratic in the number of players.
+  const playerRows = sql`(
+    select ${quizPlayers.userId}, 0 as score, 0 as response_time_ms
+    from ${quizPlayers} where ${quizPlayers.quizId} = ${quiz.id}
+    union all
+    select ${quizAnswers.userId}, ${quizAnswers.score}, ${quizAnswers.responseTimeMs}
+    from ${quizAnswers} where ${inArray(quizAnswers.questionId, questionIds)}
+  ) player_row`;
   // Wrong and missing answers count as the full window, so only correct ones leave time unused.
-  const unusedTimeMs = sql`coalesce(sum(${quiz.questionSeconds * 1000} - ${quizAnswers.responseTimeMs}) ${ifCorrect}, 0)`;
+  const unusedTimeMs = sql`coalesce(sum(${quiz.questionSeconds * 1000} - response_time_ms) filter (where score > 0), 0)`;
 
-  const rows = await database
-    .select({
-      userId: quizPlayers.userId,
-      score,
-      correctCount: sql<number>`(count(*) ${ifCorrect})::int`,
-    })
-    .from(quizPlayers)
-    .innerJoin(users, eq(users.id, quizPlayers.userId))
-    .leftJoin(
-      quizAnswers,
-      and(eq(quizAnswers.userId, quizPlayers.userId), inArray(quizAnswers.questionId, questionIds))
-    )
-    .where(and(eq(quizPlayers.quizId, quiz.id), isEligibleMember))
-    .groupBy(quizPlayers.userId)
-    .orderBy(sql`${score} desc`, sql`${unusedTimeMs} desc`, quizPlayers.userId);
+  const { rows } = await database.execute<Omit<Standing, 'rank'>>(sql`
+    select user_id as "userId", sum(score)::int as score,
+      (count(*) filter (where score > 0))::int as "correctCount"
+    from ${playerRows}
+    group by user_id
+    having (select ${isEligibleMember} from ${users} where ${users.id} = user_id)
+    order by sum(score) desc, ${unusedTimeMs} desc, user_id
+  `);
   return rows.map((row, index) => ({ ...row, rank: index + 1 }));
 }
