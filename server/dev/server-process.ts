@@ -17,7 +17,11 @@ interface ServerProcessOptions {
   onLogLine?: (line: string) => void;
 }
 
-const nodeArguments = { build: ['dist/main.js'], source: ['--import', 'tsx', 'src/main.ts'] };
+// The memory settings, here and in `env`, are those of `npm start`.
+const nodeArguments = {
+  build: ['--max-old-space-size=768', 'dist/main.js'],
+  source: ['--import', 'tsx', 'src/main.ts'],
+};
 
 /** Runs the production entry point in its own process, on the environment's resources. */
 export async function startProductionServer(
@@ -34,6 +38,7 @@ export async function startProductionServer(
       AUTH_SECRET: environment.dependencies.authSecret,
       PUBLIC_URL: 'http://localhost',
       PORT: '0',
+      MALLOC_ARENA_MAX: '2',
       MEDIA_DIRECTORY: environment.mediaDirectory,
       ...variables,
     },
