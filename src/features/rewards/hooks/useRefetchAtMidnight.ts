@@ -9,12 +9,14 @@ const CLOCK_MARGIN_MS = 500;
 /** Refetches the screen when Vietnam's day ends, which resets the check-in and the missions. */
 export function useRefetchAtMidnight(): void {
   const queryClient = useQueryClient();
-  const dayEndsAt = useMissions().data?.find(mission => mission.period === 'daily')?.resetsAt;
+  const { data: missions, dataUpdatedAt } = useMissions();
+  const dayEndsAt = missions?.find(mission => mission.period === 'daily')?.resetsAt;
 
+  // Each response corrects the server time, which is unknown while cached data is shown at launch.
   useEffect(() => {
     if (!dayEndsAt) return;
     const delayMs = Math.max(0, Date.parse(dayEndsAt) - getServerTime()) + CLOCK_MARGIN_MS;
     const timer = setTimeout(() => void queryClient.invalidateQueries(), delayMs);
     return () => clearTimeout(timer);
-  }, [dayEndsAt, queryClient]);
+  }, [dayEndsAt, dataUpdatedAt, queryClient]);
 }
