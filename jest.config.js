@@ -38,6 +38,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 90_000,
+  // The default leaves a core idle, and these tests also wait for the server.
+  maxWorkers: '100%',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.{ts,tsx}']),
