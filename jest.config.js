@@ -40,6 +40,8 @@ module.exports = {
   testTimeout: 90_000,
   // The default leaves a core idle, and these tests also wait for the server.
   maxWorkers: '100%',
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['<rootDir>/test/acceptance/*.test.{ts,tsx}']),
