@@ -55,8 +55,9 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   const isOnTop = useIsTopSheet(isVisible);
 
   useEffect(() => {
-    if (!isVisible) return;
+    // Also on hiding: the sheet's field is outside the navigator, and would keep the focus.
     Keyboard.dismiss();
+    if (!isVisible) return;
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheetRef.current?.close();
       return true;

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { fillField, pressButton, pressControl } from '../../../../test/actions';
 import { renderApp, restartApp } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
@@ -96,6 +97,16 @@ it('hides the report sheet while a link shows another screen, and keeps its text
   await pressButton('Back');
 
   expect(await screen.findByLabelText('Details (optional)')).toHaveDisplayValue('Half typed');
+});
+
+it('closes the keyboard of a sheet that a link hides', async () => {
+  const { reminders } = await openReportSheet();
+  await fillField('Details (optional)', 'Half typed');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await act(async () => reminders.emitOpen('quiz'));
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('adds a report to the staff queue', async () => {
