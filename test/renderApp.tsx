@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 import { App } from '@/App';
@@ -35,6 +35,11 @@ export async function renderApp(server, { user, link, services: overrides } = {}
 export async function restartApp(services, link) {
   screen.unmount();
   return launchApp(services, link);
+}
+
+/** The cache is stored after a delay, so a restart finds `text` only after this resolves. */
+export function waitForStoredCache(text) {
+  return waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain(text));
 }
 
 export async function setOnline(isOnline) {

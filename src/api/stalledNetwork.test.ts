@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../test/actions';
-import { renderApp, restartApp } from '../../test/renderApp';
+import { renderApp, restartApp, waitForStoredCache } from '../../test/renderApp';
 import { setUpStallingProxy } from '../../test/stallingProxy';
 import { setUpTestServer } from '../../test/testServer';
 
@@ -46,9 +45,7 @@ it('times out after 15 seconds, keeps the typed input and succeeds on Retry', as
 it('shows cached content on a cold start, before the server answers', async () => {
   await server.runFactory('createContest', { title: 'Neon Nights' });
   const services = await renderApp(proxy);
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem('queryCache')).toContain('Neon Nights')
-  );
+  await waitForStoredCache('Neon Nights');
   proxy.stallRequests();
 
   await restartApp(services);

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { pressButton, pressTab } from '../../../../test/actions';
-import { renderApp, restartApp, setOnline } from '../../../../test/renderApp';
+import { renderApp, restartApp, setOnline, waitForStoredCache } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
 
 const server = setUpTestServer();
@@ -31,9 +30,7 @@ it('loads after a server error when Retry is pressed', async () => {
 it('shows the saved list and the banner on an offline start', async () => {
   await server.runFactory('createContest', { title: 'Neon Nights' });
   const services = await renderApp(server);
-  await waitFor(async () =>
-    expect(await AsyncStorage.getItem('queryCache')).toContain('Neon Nights')
-  );
+  await waitForStoredCache('Neon Nights');
   await setOnline(false);
 
   await restartApp(services);

@@ -1,7 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressTab } from '../../../../test/actions';
-import { renderApp, restartApp } from '../../../../test/renderApp';
+import { renderApp, restartApp, waitForStoredCache } from '../../../../test/renderApp';
 import { setUpTestServer } from '../../../../test/testServer';
 
 const server = setUpTestServer();
@@ -13,7 +12,7 @@ it('enables the check-in again at midnight in Vietnam', async () => {
   const services = await renderApp(server, { user, link: 'rewards' });
   expect(await screen.findByRole('button', { name: 'Checked in today' })).toBeDisabled();
   // The restart then schedules from cached data, before it has learned the server's time.
-  await waitFor(async () => expect(await AsyncStorage.getItem('queryCache')).toContain('resetsAt'));
+  await waitForStoredCache('resetsAt');
 
   await server.setTime('2027-01-11T16:59:56Z');
   await restartApp(services, 'rewards');
